@@ -1,0 +1,87 @@
+rules_version = '2';
+
+// Whatever is not listed here is the server's alone. Moderators write through callables.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function pathOf(collection, id) {
+      return /databases/$(database)/documents/$(collection)/$(id);
+    }
+
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    // A token outlives a deletion, a suspension or a demotion, so the user's document has the last word.
+    function profile() {
+      let path = pathOf('users', request.auth.uid);
+      return exists(path) ? get(path).data : {};
+    }
+
+    function mayWriteAs(uid) {
+      return isUser(uid)
+        && profile().get('deletedAt', null) == null
+        && profile().get('suspendedAt', null) == null;
+    }
+
+    function isRating(value) {
+      return value is int && value >= 1 && value <= 5;
+    }
+
+    function isActiveNeighborhood(id) {
+      return id is string && get(pathOf('neighborhoods', id)).data.active == true;
+    }
+
+    function isVotingOpen(year) {
+      let season = get(pathOf('seasons', string(year))).data;
+      return season.votingOpensAt <= request.time && request.time < season.liveStartsAt;
+    }
+
+    match /{collection}/{id} {
+      allow read: if collection in ['atlas', 'boards', 'neighborhoods', 'scores', 'seasons'];
+    }
+
+    match /users/{uid} {
+      function isValidProfile(user, before) {
+        return user.diff(before).affectedKeys().hasOnly(['isAdultConfirmed', 'displayName', 'createdAt'])
+          && user.isAdultConfirmed == true
+          && user.get('displayName', '') is string
+          && user.get('displayName', '').size() <= 60
+          && user.createdAt == before.get('createdAt', request.time);
+      }
+
+      allow get: if isUser(uid);
+      allow create: if isUser(uid) && isValidProfile(request.resource.data, {});
+      allow update: if mayWriteAs(uid) && isValidProfile(request.resource.data, resource.data);
+    }
+
+    match /votes/{id} {
+      function isValidVote(vote) {
+        return vote.keys().hasOnly([
+            'userId', 'neighborhoodId', 'season',
+            'participation', 'decorations', 'familyFriendly', 'updatedAt'
+          ])
+          && vote.season is int
+          && id == vote.userId + '_' + vote.neighborhoodId + '_' + string(vote.season)
+          && isRating(vote.participation)
+          && isRating(vote.decorations)
+          && isRating(vote.familyFriendly)
+          && vote.updatedAt == request.time
+          && isVotingOpen(vote.season)
+          && isActiveNeighborhood(vote.neighborhoodId);
+      }
+
+      allow get: if request.auth != null && resource == null && id.matches(request.auth.uid + '_.*');
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if mayWriteAs(request.resource.data.userId)
+        && isValidVote(request.resource.data);
+    }
+
+    match /reports/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /ledgers/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+  }
+}

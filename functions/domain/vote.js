@@ -1,0 +1,15 @@
+import { ratingSchema } from './ratings.js';
+import { exactly, neighborhoodIdSchema } from './schemas.js';
+
+export const VOTE_RATINGS = ['participation', 'decorations', 'familyFriendly'];
+
+export const voteSchema = exactly({
+  neighborhoodId: neighborhoodIdSchema,
+  participation: ratingSchema('participation'),
+  decorations: ratingSchema('the decorations'),
+  familyFriendly: ratingSchema('family-friendliness'),
+});
+
+export function voteId({ userId, neighborhoodId, season }) {
+  return `${userId}_${neighborhoodId}_${season}`;
+}

@@ -1,0 +1,5 @@
+import { reportSchema } from '../domain/report.js';
+import { memberCallable } from '../runtime/callable.js';
+import { storeReport } from './storeReport.js';
+
+export const submitReport = memberCallable(reportSchema, storeReport);
