@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { connectFirebase } from '../firebase.js';
+import { readSettings } from '../settings.js';
+import * as googleMap from './googleMap.js';
+
+export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
+
+/** What `App` stands on, as a phone provides it. docs/architecture.md describes each. */
+export function createPhoneAdapters() {
+  return {
+    connect: () => connectFirebase(readSettings().firebase, AUTH_PERSISTENCE),
+    // Google's map crashes the app when it is mounted without a key.
+    map: readSettings().hasMapsKey[Platform.OS] ? googleMap : null,
+    secureStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
+  };
+}

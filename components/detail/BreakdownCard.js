@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CROWD_WORDS, QUESTIONS } from '../../constants/questions.js';
+import { RADIUS } from '../../constants/theme.js';
+import { CROWD_LEVELS } from '../../functions/domain/report.js';
+import { breakdownAt } from '../../functions/domain/standing.js';
+import useHasLargeText from '../../hooks/useHasLargeText.js';
+import usePalette from '../../hooks/usePalette.js';
+import { useClockStore } from '../../stores/clock.js';
+import { usePhaseStore } from '../../stores/phase.js';
+import Card from '../ui/Card.js';
+import { Row } from '../ui/layout.js';
+import Type from '../ui/Type.js';
+
+function readingOf(name, value) {
+  if (value === null) return { share: 0, text: '–', speech: 'no answers yet' };
+  if (name === 'crowd') {
+    const text = CROWD_WORDS[CROWD_LEVELS[Math.round(value)]];
+    return { share: (value + 1) / CROWD_LEVELS.length, text, speech: text };
+  }
+  return { share: value / 5, text: value.toFixed(1), speech: `${value.toFixed(1)} out of 5` };
+}
+
+function Bar({ label, share, text, speech }) {
+  const palette = usePalette();
+  return (
+    <Row accessible role="img" aria-label={`${label}: ${speech}`} wraps>
+      <Type style={useHasLargeText() ? styles.labelAbove : styles.label}>{label}</Type>
+      <View style={[styles.track, { backgroundColor: palette.line }]}>
+        <View style={[styles.fill, { flex: share, backgroundColor: palette.accent }]} />
+      </View>
+      <Type kind="metaBold" style={styles.value}>
+        {text}
+      </Type>
+    </Row>
+  );
+}
+
+export default function BreakdownCard({ summary }) {
+  const isLive = usePhaseStore(({ phase }) => phase === 'live');
+  const { now } = useClockStore();
+  return (
+    <Card>
+      {Object.entries(breakdownAt(summary, now, isLive)).map(([name, value]) => (
+        <Bar key={name} label={QUESTIONS[name].label} {...readingOf(name, value)} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { minWidth: 108 },
+  labelAbove: { width: '100%' },
+  track: { flex: 1, flexDirection: 'row', height: 8, borderRadius: RADIUS.pill },
+  fill: { borderRadius: RADIUS.pill },
+  value: { minWidth: 62, textAlign: 'right' },
+});

@@ -1,0 +1,31 @@
+import { useClockStore } from '../../stores/clock.js';
+import { counted, dotted } from '../../utils/phrases.js';
+import { CONFIDENCE_TEXT } from '../../utils/standingText.js';
+import { agoText } from '../../utils/timeText.js';
+import ScoreTile from '../neighborhood/ScoreTile.js';
+import StandingPills from '../neighborhood/StandingPills.js';
+import Card from '../ui/Card.js';
+import { Column } from '../ui/layout.js';
+import Type from '../ui/Type.js';
+
+export default function StandingCard({ standing, reportCount }) {
+  const { score, confidence, voteCount, lastReportAt } = standing;
+  const ago = useClockStore(({ now }) => lastReportAt && agoText(lastReportAt, now));
+  const evidence = dotted(
+    reportCount && counted(reportCount, 'report'),
+    voteCount && counted(voteCount, 'vote'),
+  );
+  return (
+    <Card isRow>
+      <ScoreTile score={score} isLarge />
+      <Column fills>
+        <Type kind="heading">{CONFIDENCE_TEXT[confidence]}</Type>
+        <Type kind="meta" tone="muted">
+          {evidence || 'No votes or reports yet'}
+          {ago && `\nLast report ${ago}`}
+        </Type>
+        <StandingPills standing={standing} />
+      </Column>
+    </Card>
+  );
+}

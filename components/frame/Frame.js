@@ -1,0 +1,45 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE, UNDER_HEADER } from '../../constants/theme.js';
+import { FootRoomContext } from '../../contexts/FootRoomContext.js';
+import usePalette from '../../hooks/usePalette.js';
+import { Column } from '../ui/layout.js';
+import Header from './Header.js';
+import StatusBanners from './StatusBanners.js';
+
+/**
+ * Every screen's header, banners and body, with a footer that stays above the keyboard.
+ * `footRoom` is how much of the body something else covers.
+ */
+export default function Frame({
+  exit = 'back',
+  hasBanners = true,
+  footer,
+  footRoom,
+  children,
+  ...header
+}) {
+  const backgroundColor = usePalette().page;
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor }]}>
+      <Header exit={exit} {...header} />
+      {hasBanners && <StatusBanners style={UNDER_HEADER} />}
+      <FootRoomContext value={footRoom ?? (footer ? 0 : bottom)}>
+        <Column fills>{children}</Column>
+      </FootRoomContext>
+      {footer && (
+        <Column gap="sm" style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+});

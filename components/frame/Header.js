@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
+import usePalette from '../../hooks/usePalette.js';
+import Glow from '../art/Glow.js';
+import Icon from '../ui/Icon.js';
+import { Row } from '../ui/layout.js';
+import RoundButton from '../ui/RoundButton.js';
+import Touchable from '../ui/Touchable.js';
+import Type from '../ui/Type.js';
+
+const EXITS = {
+  back: { icon: 'chevron-back', label: 'Back' },
+  close: { icon: 'close', label: 'Close' },
+};
+
+// The header does not scroll, so it grows less than the page.
+const CAPPED = { maxFontSizeMultiplier: 1.3, numberOfLines: 2 };
+
+/** `titleAction` is `{ label, onPress }`, and makes the title a button. */
+export default function Header({ eyebrow, title, titleAction, exit, actions }) {
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const paddingTop = useSafeAreaInsets().top + SPACE.md;
+  const Titles = titleAction ? Touchable : View;
+
+  return (
+    <Row style={[styles.header, { paddingTop, backgroundColor: palette.header }]}>
+      <Glow style={styles.glow} />
+      {exit && <RoundButton {...EXITS[exit]} onPress={navigation.goBack} />}
+      <Titles style={styles.titles} {...titleAction}>
+        <Type kind="meta" tone="onHeaderMuted" {...CAPPED}>
+          {eyebrow}
+        </Type>
+        <Row gap="xs">
+          <Type role="heading" kind="title" tone="onHeader" style={styles.title} {...CAPPED}>
+            {title}
+          </Type>
+          {titleAction && <Icon name="chevron-down" tone="onHeader" />}
+        </Row>
+      </Titles>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    zIndex: 1,
+    overflow: 'hidden',
+    paddingHorizontal: SPACE.gutter,
+    paddingBottom: SPACE.lg,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+  },
+  glow: { position: 'absolute', right: -45, bottom: -50 },
+  titles: { flex: 1, minHeight: TOUCH_SIZE },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAdapters } from '../../contexts/AdaptersContext.js';
+import { spoken } from '../../utils/phrases.js';
+import { scoreText } from '../../utils/standingText.js';
+import Pill from '../ui/Pill.js';
+
+const ALARM = { kind: 'alarm', icon: 'alert-circle' };
+
+function NeighborhoodLabel({
+  neighborhood: { id, name, centroid },
+  score,
+  runningLow,
+  showsName,
+  spellsOutLow,
+  width,
+  height,
+  onChoose,
+}) {
+  const { map } = useAdapters();
+  const label = spoken(name, scoreText(score), runningLow && 'Running low');
+  const scoreLook = runningLow && !spellsOutLow ? ALARM : { kind: 'page' };
+  return (
+    <map.Pin point={centroid} label={label} onPress={() => onChoose(id)}>
+      <View collapsable={false} style={[styles.label, { width, height }]}>
+        {score !== null && <Pill isFixed text={score} {...scoreLook} />}
+        {showsName && <Pill isFixed kind="page" text={name} />}
+        {spellsOutLow && <Pill isFixed text="Running low" {...ALARM} />}
+      </View>
+    </map.Pin>
+  );
+}
+
+export default memo(NeighborhoodLabel);
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center', justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+
+import { BANDS, translucent } from '../../constants/theme.js';
+import { useAdapters } from '../../contexts/AdaptersContext.js';
+import { bandOf } from '../../functions/domain/ranking.js';
+import usePalette from '../../hooks/usePalette.js';
+import { useCountyStore } from '../../stores/county.js';
+
+export const BandShape = memo(function BandShape({ outline, band }) {
+  const { map } = useAdapters();
+  const { muted } = usePalette();
+  const { color } = BANDS[band];
+  return (
+    <map.Shape
+      outline={outline}
+      fill={color ? translucent(color, 0.58) : translucent(muted, 0.06)}
+      stroke={color ?? translucent(muted, 0.7)}
+      isDashed={!color}
+    />
+  );
+});
+
+/** Drawn in name order, which never changes, so a new ranking moves no native view. */
+function NeighborhoodShapes({ isTinted = true }) {
+  const { neighborhoods, byId } = useCountyStore();
+  return neighborhoods.map(({ id, polygon }) => (
+    <BandShape
+      key={id}
+      outline={polygon}
+      band={isTinted ? bandOf(byId.get(id).standing.score) : 'none'}
+    />
+  ));
+}
+
+export default memo(NeighborhoodShapes);

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { lowBasisText } from '../../utils/standingText.js';
+import { Row } from '../ui/layout.js';
+import Pill from '../ui/Pill.js';
+
+export default function StandingPills({ standing: { runningLow, lowBasis, familyFriendly } }) {
+  if (!runningLow && !familyFriendly) return null;
+  return (
+    <Row gap="xs" wraps style={styles.pills}>
+      {runningLow && (
+        <Pill kind="alarm" icon="alert-circle" text={`Running low · ${lowBasisText(lowBasis)}`} />
+      )}
+      {familyFriendly && <Pill icon="people" text="Family-friendly" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { marginTop: 6 },
+});

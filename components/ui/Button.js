@@ -1,0 +1,61 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
+import usePalette from '../../hooks/usePalette.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+import Type from './Type.js';
+
+const KINDS = {
+  primary: { fill: 'accent', edge: 'accent', tone: 'onAccent' },
+  secondary: { fill: 'card', edge: 'line', tone: 'text' },
+  danger: { fill: 'card', edge: 'danger', tone: 'danger' },
+  link: { tone: 'link' },
+};
+
+export default function Button({
+  title,
+  label = title,
+  icon,
+  kind = 'primary',
+  isSmall = kind === 'link',
+  isBusy = false,
+  isDisabled,
+  style,
+  onPress,
+}) {
+  const palette = usePalette();
+  const { fill, edge, tone } = KINDS[kind];
+  const colors = { backgroundColor: palette[fill], borderColor: palette[edge] ?? 'transparent' };
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[styles.button, isSmall && styles.small, colors, style]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={palette[tone]} />}
+      {icon && !isBusy && <Icon name={icon} size={18} tone={tone} />}
+      <Type kind={isSmall ? 'bodyBold' : 'heading'} tone={tone} isCentered style={styles.title}>
+        {title}
+      </Type>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.sm,
+    borderRadius: 16,
+    borderWidth: 1,
+  },
+  small: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,36 @@
+import { xor } from 'es-toolkit';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACE } from '../../constants/theme.js';
+import Chip from './Chip.js';
+
+/** A line of filters, each `{ key, label }`. `chosen` lists the keys that are on. */
+export default function ChipBar({ filters, chosen, onChange }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      {filters.map(({ key, label }) => (
+        <Chip
+          key={key}
+          label={label}
+          isOn={chosen.includes(key)}
+          onPress={() => onChange(xor(chosen, [key]))}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.xs,
+  },
+});

@@ -1,0 +1,5 @@
+export const LINK_PREFIX = 'porchglow://';
+
+export const LINK_PATHS = {
+  Neighborhood: 'neighborhood/:id',
+};

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import { PALETTES } from '../constants/theme.js';
+
+export const PaletteContext = createContext(PALETTES.dark);

@@ -1,0 +1,23 @@
+import { useCountyStore } from '../stores/county.js';
+import { boardFeed } from '../stores/feeds/publicFeeds.js';
+import useFeedStatus from './useFeedStatus.js';
+
+/** The county as a feed, whose data is `select(county)` once it has loaded. */
+function useCounty(select) {
+  const status = useFeedStatus(boardFeed);
+  const data = useCountyStore((county) => (county.isLoaded ? select(county) : undefined));
+  return { data, status };
+}
+
+export function useRanked() {
+  return useCounty((county) => county.ranked);
+}
+
+/** The data is `{ neighborhood, standing, rank }`, or null if there is no such neighborhood. */
+export function useRankedRow(id) {
+  return useCounty((county) => county.byId.get(id) ?? null);
+}
+
+export function useNeighborhoodName(id) {
+  return useCountyStore(({ byId }) => byId.get(id)?.neighborhood.name ?? 'No longer on the map');
+}

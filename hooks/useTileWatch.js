@@ -1,0 +1,36 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { SECOND } from '../functions/domain/time.js';
+import { useConnectionStore } from '../stores/connection.js';
+import { useMapViewStore } from '../stores/mapView.js';
+
+const PATIENCE = { online: 12 * SECOND, offline: 3 * SECOND };
+
+/**
+ * Google's map has no error event, so tiles that do not load in time count as failed. The first
+ * failure leads to Rankings. Returns the function to call when they load.
+ */
+export default function useTileWatch() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { isOffline, isInBackground } = useConnectionStore();
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const isWaiting = isFocused && !isInBackground && !hasLoaded;
+
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    function giveUp() {
+      const { hasFailed, attempt } = useMapViewStore.getState();
+      useMapViewStore.setState({ hasFailed: true });
+      if (!hasFailed && attempt === 0) navigation.navigate('Rankings');
+    }
+    const timer = setTimeout(giveUp, isOffline ? PATIENCE.offline : PATIENCE.online);
+    return () => clearTimeout(timer);
+  }, [isWaiting, isOffline, navigation]);
+
+  return () => {
+    setHasLoaded(true);
+    useMapViewStore.setState({ hasFailed: false });
+  };
+}

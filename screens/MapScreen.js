@@ -1,0 +1,40 @@
+import EmptyState from '../components/feedback/EmptyState.js';
+import Page from '../components/frame/Page.js';
+import SearchButton from '../components/frame/SearchButton.js';
+import TabFrame from '../components/frame/TabFrame.js';
+import HomeMap from '../components/map/HomeMap.js';
+import { useAdapters } from '../contexts/AdaptersContext.js';
+import useFeedStatus from '../hooks/useFeedStatus.js';
+import { boardFeed } from '../stores/feeds/publicFeeds.js';
+import { useMapViewStore } from '../stores/mapView.js';
+import { usePhaseStore } from '../stores/phase.js';
+import { dotted } from '../utils/phrases.js';
+
+export default function MapScreen({ navigation }) {
+  const { map } = useAdapters();
+  const { phase, text } = usePhaseStore();
+  const attempt = useMapViewStore((mapView) => mapView.attempt);
+  const isFresh = useFeedStatus(boardFeed) === 'live';
+
+  return (
+    <TabFrame
+      eyebrow={dotted(text.status, phase === 'live' && isFresh && 'up to date')}
+      title="Porchglow"
+      actions={<SearchButton />}
+      hasBanners={!map}
+    >
+      {map ? (
+        <HomeMap key={attempt} />
+      ) : (
+        <Page>
+          <EmptyState
+            drawing="map"
+            title="The map isn't available"
+            message="Every neighborhood and its score is in Rankings."
+            action={{ title: 'See Rankings', onPress: () => navigation.navigate('Rankings') }}
+          />
+        </Page>
+      )}
+    </TabFrame>
+  );
+}

@@ -1,0 +1,51 @@
+import { ListPage } from '../components/frame/Page.js';
+import SearchButton from '../components/frame/SearchButton.js';
+import TabFrame from '../components/frame/TabFrame.js';
+import MapFailureBanner from '../components/map/MapFailureBanner.js';
+import { NO_COVERAGE } from '../components/neighborhood/emptyStates.js';
+import RankedCard from '../components/neighborhood/RankedCard.js';
+import ChipBar from '../components/ui/ChipBar.js';
+import { UNDER_HEADER } from '../constants/theme.js';
+import { useRanked } from '../hooks/useCounty.js';
+import useOpenNeighborhood from '../hooks/useOpenNeighborhood.js';
+import useRankingFilters from '../hooks/useRankingFilters.js';
+import { usePhaseStore } from '../stores/phase.js';
+import { kilometersTo, milesText } from '../utils/geography.js';
+import { dotted } from '../utils/phrases.js';
+
+export default function RankingsScreen() {
+  const openNeighborhood = useOpenNeighborhood();
+  const { text } = usePhaseStore();
+  const { data: ranked, status } = useRanked();
+  const { chips, rows, origin } = useRankingFilters(ranked);
+
+  const noMatch = {
+    icon: 'funnel',
+    title: 'Nothing matches right now',
+    message: 'Try fewer filters to see more neighborhoods.',
+    action: { title: 'Clear filters', onPress: () => chips.onChange([]) },
+  };
+
+  return (
+    <TabFrame
+      eyebrow={dotted('Knox County', text.occasion)}
+      title="Rankings"
+      actions={<SearchButton />}
+    >
+      <MapFailureBanner style={UNDER_HEADER} />
+      <ChipBar {...chips} />
+      <ListPage
+        feed={{ data: rows, status }}
+        empty={ranked?.length ? noMatch : NO_COVERAGE}
+        keyExtractor={(row) => row.neighborhood.id}
+        renderItem={({ item }) => (
+          <RankedCard
+            row={item}
+            distance={origin && milesText(kilometersTo(item.neighborhood, origin))}
+            onChoose={openNeighborhood}
+          />
+        )}
+      />
+    </TabFrame>
+  );
+}

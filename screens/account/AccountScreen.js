@@ -1,0 +1,30 @@
+import SignInCard from '../../components/account/SignInCard.js';
+import SignOutRow from '../../components/account/SignOutRow.js';
+import Frame from '../../components/frame/Frame.js';
+import Page from '../../components/frame/Page.js';
+import WaitingEntries from '../../components/outbox/WaitingEntries.js';
+import MenuRow from '../../components/ui/MenuRow.js';
+import { useUser } from '../../hooks/useUser.js';
+
+export default function AccountScreen({ navigation }) {
+  const user = useUser();
+  return (
+    <Frame eyebrow={user?.email ?? 'Not signed in'} title="Account">
+      <Page>
+        <WaitingEntries />
+        {user ? (
+          <>
+            <MenuRow
+              icon="thumbs-up"
+              title="My votes"
+              onPress={() => navigation.navigate('MyVotes')}
+            />
+            <SignOutRow />
+          </>
+        ) : (
+          <SignInCard />
+        )}
+      </Page>
+    </Frame>
+  );
+}

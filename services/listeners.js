@@ -1,0 +1,49 @@
+import { mapValues } from 'es-toolkit';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getFirestore,
+  onSnapshot,
+  query,
+  Timestamp,
+} from 'firebase/firestore';
+
+// An observer is `{ onData, onStale, onError }`. Each watcher returns its unsubscribe.
+
+function fieldsOf(snapshot) {
+  const fields = mapValues(snapshot.data({ serverTimestamps: 'estimate' }), (value) =>
+    value instanceof Timestamp ? value.toMillis() : value,
+  );
+  return { ...fields, id: snapshot.id };
+}
+
+/** Offline, Firestore answers from an empty cache. Such an answer must never pass for data. */
+function listen(target, read, { onData, onStale, onError }) {
+  return onSnapshot(
+    target,
+    { includeMetadataChanges: true },
+    (snapshot) => (snapshot.metadata.fromCache ? onStale() : onData(read(snapshot))),
+    onError,
+  );
+}
+
+/** `shape` gets the document's fields, or null if there is no such document. */
+export function watchDocument(path, shape, observer) {
+  const read = (snapshot) => shape(snapshot.exists() ? fieldsOf(snapshot) : null);
+  return listen(doc(getFirestore(), path), read, observer);
+}
+
+export function watchCollection(name, constraints, observer) {
+  const target = query(collection(getFirestore(), name), ...constraints);
+  return listen(target, (snapshot) => snapshot.docs.map(fieldsOf), observer);
+}
+
+export function pauseListeners() {
+  return disableNetwork(getFirestore());
+}
+
+export function resumeListeners() {
+  return enableNetwork(getFirestore());
+}

@@ -1,0 +1,71 @@
+import memoizeOne from 'memoize-one';
+import { create } from 'zustand';
+
+import { unpackAtlasEntry } from '../functions/domain/atlasEntry.js';
+import { ROW_SEPARATOR, unpackRow } from '../functions/domain/boardRow.js';
+import { rounded, standingAt, SUPPLY_SPAN } from '../functions/domain/standing.js';
+import { MINUTE } from '../functions/domain/time.js';
+import { rankRows } from '../utils/rankRows.js';
+import { useClockStore } from './clock.js';
+import { useFeedStore } from './feeds/feedStore.js';
+import { detailFeed } from './feeds/publicFeeds.js';
+import { usePhaseStore } from './phase.js';
+
+/** Every neighborhood and its standing, worked out from the atlas, the board and opened details. */
+export const useCountyStore = create(() => ({
+  isLoaded: false,
+  neighborhoods: [],
+  ranked: [],
+  byId: new Map(),
+}));
+
+const unpackAtlas = memoizeOne((atlas) => atlas?.entries.map(unpackAtlasEntry) ?? []);
+
+const unpackBoard = memoizeOne((board, neighborhoods, year) => {
+  const rows = board.season?.year === year ? board.rows.split(ROW_SEPARATOR) : [];
+  return neighborhoods.map((_neighborhood, index) => unpackRow(rows[index], board.season));
+});
+
+/** A saved board can be hours old. Its times are whole minutes, hence the margin. */
+function withoutExpiredBadge(standing, now) {
+  const isExpired = standing.runningLow && now - standing.lastReportAt > SUPPLY_SPAN + MINUTE / 2;
+  return isExpired ? { ...standing, runningLow: false, lowBasis: null } : standing;
+}
+
+function update() {
+  const feeds = useFeedStore.getState();
+  const board = feeds.board?.data;
+  const atlas = board?.atlasVersion ? feeds.atlas?.data : null;
+  if (!board || board.atlasVersion !== (atlas?.version ?? null)) return;
+
+  const { now } = useClockStore.getState();
+  const { season, phase } = usePhaseStore.getState();
+  const neighborhoods = unpackAtlas(atlas);
+  const standings = unpackBoard(board, neighborhoods, season.year).map((standing, index) => {
+    const subject = { season: season.year, neighborhoodId: neighborhoods[index].id };
+    const { data, status, asOf } = feeds[detailFeed(subject).key] ?? {};
+    // The board lags by seconds, and must not take back what detail has already shown.
+    const isNewer = data && (status === 'live' || Math.max(asOf, data.updatedAt) > board.readAt);
+    return isNewer
+      ? rounded(standingAt(data.summary, now, phase === 'live'))
+      : withoutExpiredBadge(standing, now);
+  });
+
+  const before = useCountyStore.getState();
+  const ranked = rankRows(neighborhoods, standings, before.byId);
+  const isSame =
+    neighborhoods === before.neighborhoods && ranked.every((row, i) => row === before.ranked[i]);
+  if (isSame) return;
+  const byId = new Map(ranked.map((row) => [row.neighborhood.id, row]));
+  useCountyStore.setState({ isLoaded: true, neighborhoods, ranked, byId });
+}
+
+export function startCounty() {
+  update();
+  const stopFeeds = useFeedStore.subscribe(update);
+  const stopClock = useClockStore.subscribe(update);
+  return () => {
+    stopFeeds();
+    stopClock();
+  };
+}

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+/** The one toast and the one dialog that can be on screen. */
+export const useFeedbackStore = create(() => ({ toast: null, dialog: null }));
+
+export function showToast(message, icon = 'checkmark-circle') {
+  useFeedbackStore.setState({ toast: { message, icon } });
+}
+
+/**
+ * Resolves to the `value` of the action chosen, or to null if the dialog is dismissed.
+ * An action is `{ label, value, kind }`, with the kinds of `Button`.
+ */
+export function openDialog({ icon, title, message, actions = [], dismissLabel = 'OK' }) {
+  useFeedbackStore.getState().dialog?.close(null);
+  return new Promise((resolve) => {
+    function close(value) {
+      useFeedbackStore.setState({ dialog: null });
+      resolve(value);
+    }
+    useFeedbackStore.setState({ dialog: { icon, title, message, actions, dismissLabel, close } });
+  });
+}
+
+export async function confirm({ action, kind = 'danger', dismissLabel = 'Cancel', ...content }) {
+  const actions = [{ label: action, value: true, kind }];
+  return Boolean(await openDialog({ ...content, actions, dismissLabel }));
+}

@@ -1,0 +1,27 @@
+import { watchProfile } from '../../services/profile.js';
+import { watchMyLedgers } from '../../services/reports.js';
+import { watchMyVotes } from '../../services/votes.js';
+import { forgetFeeds, useFeedStore } from './feedStore.js';
+
+const prefixOf = (uid) => `user:${uid}:`;
+
+/** Makes `(uid, ...args) => feed`, which gives null while nobody is signed in. */
+function personalFeed(name, watch) {
+  return (uid, ...args) =>
+    uid
+      ? {
+          key: prefixOf(uid) + [name, ...args].join(':'),
+          isSaved: true,
+          watch: (observer) => watch(uid, ...args, observer),
+        }
+      : null;
+}
+
+export const profileFeed = personalFeed('profile', watchProfile);
+export const myVotesFeed = personalFeed('votes', watchMyVotes);
+export const myLedgersFeed = personalFeed('ledgers', watchMyLedgers);
+
+export function forgetPersonalFeeds(uid) {
+  const keys = Object.keys(useFeedStore.getState());
+  forgetFeeds(keys.filter((key) => key.startsWith(prefixOf(uid))));
+}

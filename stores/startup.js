@@ -1,0 +1,51 @@
+import { startClock, syncClock, tickClock, useClockOffsetStore } from './clock.js';
+import { onChanceToConnect, reconnect, startConnection } from './connection.js';
+import { startCounty } from './county.js';
+import { openFeed, retryFeeds } from './feeds/feedStore.js';
+import { boardFeed } from './feeds/publicFeeds.js';
+import { discardSnapshot, keepSnapshotSaved, restoreSnapshot } from './feeds/snapshot.js';
+import { checkLocationPermission } from './location.js';
+import { restoreOnboarding } from './onboarding.js';
+import { startOutbox } from './outbox/outbox.js';
+import { startPhase } from './phase.js';
+import { startSession, useSessionStore } from './session.js';
+
+/** Reads back what the phone holds. Nothing here waits for the network. */
+export function restoreStores({ secureStorage }) {
+  return Promise.allSettled([
+    restoreSnapshot().catch(discardSnapshot),
+    restoreOnboarding(secureStorage),
+    useClockOffsetStore.persist.rehydrate(),
+    useSessionStore.persist.rehydrate(),
+    checkLocationPermission(),
+  ]);
+}
+
+function catchUp() {
+  tickClock();
+  syncClock();
+  retryFeeds();
+  checkLocationPermission();
+}
+
+export function retryNow() {
+  reconnect();
+  catchUp();
+}
+
+/** Starts all that runs for as long as the app does, and returns the way to stop it. */
+export function startStores() {
+  const stops = [
+    startClock(),
+    startConnection(),
+    startPhase(),
+    startCounty(),
+    keepSnapshotSaved(),
+    openFeed(boardFeed),
+    startSession(),
+    startOutbox(),
+    onChanceToConnect(catchUp),
+  ];
+  syncClock();
+  return () => stops.reverse().forEach((stop) => stop());
+}

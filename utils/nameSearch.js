@@ -1,0 +1,75 @@
+import { deburr } from 'es-toolkit';
+
+const SPELLED_OUT = new Map([
+  ['&', 'and'],
+  ['ft', 'fort'],
+  ['mt', 'mount'],
+  ['st', 'saint'],
+  ['hts', 'heights'],
+  ['4th', 'fourth'],
+]);
+// With fewer letters than this, one typo would match almost anything.
+const LETTERS_FOR_A_TYPO = 4;
+
+function wordsOf(text) {
+  const plain = deburr(text).toLowerCase().replace(/['’]/g, '');
+  return plain.match(/&|[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** The words as written and spelled out, since "st" may be on its way to "Sterchi". */
+function spellingsOf(text) {
+  const words = wordsOf(text);
+  const spelledOut = words.map((word) => SPELLED_OUT.get(word) ?? word);
+  return words.some((word) => SPELLED_OUT.has(word)) ? [words, spelledOut] : [words];
+}
+
+const formsByPlace = new WeakMap();
+
+/** A name without its spaces, whole and from each later word on. */
+function formsOf(place) {
+  if (!formsByPlace.has(place)) {
+    const spellings = spellingsOf(place.name);
+    formsByPlace.set(place, {
+      wholes: spellings.map((words) => words.join('')),
+      tails: spellings.flatMap((words) => words.map((_word, i) => words.slice(i).join(''))),
+    });
+  }
+  return formsByPlace.get(place);
+}
+
+/** Whether `text` starts with `typed`, but for one wrong, extra, missing or swapped letter. */
+function startsWithTypo(text, typed) {
+  let i = 0;
+  while (i < typed.length && typed[i] === text[i]) i += 1;
+  const rest = typed.slice(i + 1);
+  return (
+    text.startsWith(rest, i + 1) ||
+    text.startsWith(rest, i) ||
+    text.startsWith(typed.slice(i), i + 1) ||
+    (text[i] === typed[i + 1] && text.startsWith(typed[i] + rest.slice(1), i + 1))
+  );
+}
+
+const MATCHES_BEST_FIRST = [
+  ({ wholes }, typed) => wholes.some((whole) => whole.startsWith(typed)),
+  ({ tails }, typed) => tails.some((tail) => tail.startsWith(typed)),
+  ({ wholes }, typed) => wholes.some((whole) => whole.includes(typed)),
+  ({ tails }, typed) =>
+    typed.length >= LETTERS_FOR_A_TYPO && tails.some((tail) => startsWithTypo(tail, typed)),
+];
+
+/** The items whose place, an object with a `name`, matches: closest first, else in their order. */
+export function searchByName(items, query, placeOf = (item) => item) {
+  const spellings = spellingsOf(query).map((words) => words.join(''));
+  if (spellings[0] === '') return items;
+
+  const tiers = MATCHES_BEST_FIRST.map(() => []);
+  for (const item of items) {
+    const forms = formsOf(placeOf(item));
+    const tier = MATCHES_BEST_FIRST.findIndex((matches) =>
+      spellings.some((typed) => matches(forms, typed)),
+    );
+    if (tier >= 0) tiers[tier].push(item);
+  }
+  return tiers.flat();
+}
