@@ -1,0 +1,26 @@
+import { once } from 'es-toolkit';
+import { browserLocalPersistence } from 'firebase/auth';
+import { enableScreens } from 'react-native-screens';
+
+import { signIn } from '../../services/auth.js';
+import { useMapViewStore } from '../../stores/mapView.js';
+import { connectEmulators } from '../connectEmulators.js';
+import { hasFault, stack } from './environment.js';
+import * as leafletMap from './leafletMap.js';
+
+export { default as Surround } from './PhoneColumn.js';
+
+// Hides the tabs that are not in front, as a phone does.
+enableScreens();
+
+export const adapters = {
+  connect: once(() => connectEmulators(stack, location.hostname, browserLocalPersistence)),
+  map: hasFault('noMapsKey') ? null : leafletMap,
+  secureStorage: {
+    getItem: async (key) => localStorage.getItem(`secure:${key}`),
+    setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
+  },
+};
+
+// For browser tests and the console.
+globalThis.porchglow = { adapters, signIn, mapCenter: () => useMapViewStore.getState().center };

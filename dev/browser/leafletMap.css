@@ -1,0 +1,5 @@
+.pin {
+  position: absolute;
+  width: max-content;
+  transform: translate(-50%, -50%);
+}

@@ -1,0 +1,69 @@
+import { randomLcg } from 'd3-random';
+import { sample } from 'es-toolkit';
+
+import { publishAtlas } from '../../functions/atlas/atlas.js';
+import { rebuildBoard } from '../../functions/board/board.js';
+import { phaseAt } from '../../functions/domain/season.js';
+import { HOUR } from '../../functions/domain/time.js';
+import { db } from '../../functions/runtime/firestore.js';
+import { refreshScore } from '../../functions/scores/refreshScore.js';
+import { readCurrentSeason } from '../../functions/seasons/seasons.js';
+import { LOGINS } from '../logins.js';
+import { isSample, sampleReport, sampleReports, sampleVotes, withCharacters } from './activity.js';
+import { seasonInPhase } from './seasons.js';
+import {
+  createLogin,
+  writeAll,
+  writeNeighborhoods,
+  writeSeason,
+  writeVotes,
+} from './writeSamples.js';
+
+async function clearSamples(collection) {
+  const { docs } = await db.collection(collection).get();
+  const batch = db.batch();
+  docs.filter((doc) => isSample(doc.data())).forEach((doc) => batch.delete(doc.ref));
+  await batch.commit();
+}
+
+async function stageSeason(places, season, random) {
+  const now = Date.now();
+  await writeSeason(season);
+  if (now >= season.votingOpensAt) {
+    await writeVotes(places.flatMap((place) => sampleVotes(place, season, random)));
+  }
+  if (now >= season.liveStartsAt) {
+    const until = Math.min(now, season.liveStartsAt + 5.5 * HOUR);
+    const reports = places.flatMap((place) => sampleReports(place, season, until, random));
+    await writeAll('reports', reports);
+  }
+  await Promise.all(
+    places.map(({ id }) => refreshScore({ season: season.year, neighborhoodId: id })),
+  );
+}
+
+/** Fills the emulators. It does the triggers' work itself, which is far quicker with them off. */
+export async function createSampleWorld(neighborhoods) {
+  await Promise.all(Object.values(LOGINS).map(createLogin));
+  const places = withCharacters(await writeNeighborhoods(neighborhoods));
+  await publishAtlas();
+
+  return {
+    /** Replaces the samples with the phase's own. What people have entered stays. */
+    async enterPhase(phase) {
+      await Promise.all(['votes', 'reports'].map(clearSamples));
+      await stageSeason(places, seasonInPhase(phase), randomLcg(0.1031));
+      await rebuildBoard();
+    },
+
+    async trickle() {
+      const now = Date.now();
+      const season = await readCurrentSeason(now);
+      const place = sample(places.flatMap((each) => Array(each.reports).fill(each)));
+      if (!place || phaseAt(season, now) !== 'live') return;
+      await writeAll('reports', [
+        sampleReport(place, season, { at: now, isLate: true }, Math.random),
+      ]);
+    },
+  };
+}
