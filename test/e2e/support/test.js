@@ -1,0 +1,50 @@
+import { expect, test as base } from '@playwright/test';
+
+import { isIndexed } from '../../support/indexes.js';
+import Phone from '../../support/Phone.js';
+import { clearDatabase } from '../../support/world.js';
+
+export { expect };
+
+// Chromium logs each refused or failed request itself. The app's own errors are what count.
+const BROWSER_NOISE = /^Failed to load resource/;
+
+function queriesIn(request) {
+  if (!request.url().includes('/Listen/')) return [];
+  return [...new URLSearchParams(request.postData() ?? '').values()]
+    .filter((message) => message.includes('structuredQuery'))
+    .map((message) => JSON.parse(message).addTarget.query.structuredQuery);
+}
+
+function collectFaults(page, faults) {
+  page.on('pageerror', (error) => faults.push(error.stack));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !BROWSER_NOISE.test(message.text()))
+      faults.push(message.text());
+  });
+  page.on('request', (request) =>
+    faults.push(...queriesIn(request).filter((query) => !isIndexed(query))),
+  );
+}
+
+/** Each test has an empty database, and fails on any console error or query without an index. */
+export const test = base.extend({
+  async openPhone({ browser }, provide) {
+    await clearDatabase();
+    const phones = [];
+    const faults = [];
+
+    await provide(async ({ user, path, prepare, ...options } = {}) => {
+      const phone = await Phone.create(browser, options);
+      phones.push(phone);
+      collectFaults(phone.page, faults);
+      await prepare?.(phone);
+      await phone.open(path);
+      if (user) await phone.signInAs(user);
+      return phone;
+    });
+
+    await Promise.all(phones.map(({ page }) => page.context().close()));
+    expect(faults).toEqual([]);
+  },
+});
