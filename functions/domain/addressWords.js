@@ -7,35 +7,36 @@ const GRAMMAR = `a an the this that these those my our your his her its their i 
   some most more less few many much other another such no none not everyone everybody everything
   someone somebody something anyone anything nobody nothing everywhere and or but nor so if as than
   then because cause bc though although while unless whether plus vs about above across after
-  against along among around at before behind below beside between by despite down during except
-  for from in inside into like near of off on onto out outside over past per since through thru til
-  till to toward towards under until up with within without outta bout`;
+  against along among around at before behind below beside between by despite down during except for
+  from in inside into like near of off on onto out outside over past per since through thru til till
+  to toward towards under until up with within without outta bout`;
 
 const VERBS = `am is are was were be been has have had do does did can cannot could should would
   might must isn aren wasn weren hasn haven don doesn didn won couldn wouldn isnt wasnt dont didnt
   cant wont give gives gave giving get gets got getting go goes went going gone come comes came
-  coming hand hands handing passing ran runs said says see saw look looks seem seems keep keeps
-  kept make makes made take takes took left let put puts need needs want wants feel feels felt love
-  loves wins rocks bring brought expect avoid skip try wait wear wore stood sat lit
-  fell found lost met told thought began became broke sold shut ate held hung sang threw walk drive
-  eat find stay leave start stop hit head turn watch know think tell help play show`;
+  coming hand hands handing passing ran runs said says see saw look looks seem seems keep keeps kept
+  make makes made take takes took left let put puts need needs want wants feel feels felt love loves
+  wins rocks bring brought expect avoid skip try wait wear wore stood sat lit fell found lost met
+  told thought began became broke sold shut ate held hung sang threw walk drive eat find stay leave
+  start stop hit head turn watch know think tell help play show`;
 
 const ADVERBS = `again ago ahead almost alone already also always anyway apart apiece away back
   earlier early else enough even ever finally just late later maybe nearby never now once only
   really right sharp soon still today together tomorrow tonight too tops total usually very
-  yesterday yet ish max lol omg haha wow ugh tho btw fyi imo tbh ok please pls thanks yes smh overall
-  instead otherwise anymore sometimes often twice quite kinda mostly probably onward onwards overnight
-  altogether combined upfront downhill uphill indoors outdoors somehow somewhere anywhere`;
+  yesterday yet ish max lol omg haha wow ugh tho btw fyi imo tbh ok please pls thanks yes smh
+  overall instead otherwise anymore sometimes often twice quite kinda mostly probably onward onwards
+  overnight altogether combined upfront downhill uphill indoors outdoors somehow somewhere
+  anywhere`;
 
 /** Words that carry a sentence on, so a street's name stops short of them. */
 export const SENTENCE_WORDS = wordSet(GRAMMAR, VERBS, ADVERBS);
 
 const UNITS = `sec secs seconds min mins minute minutes hr hrs hour hours day days night nights week
-  weeks mo month months y yo yr yrs year years p pm o oclock o'clock o’clock est edt inch inches ft foot feet yard
-  yards meters mi mile miles km mph acre acres block blocks steps story stories oz ounce lb lbs
-  pound pounds gallon gallons pack piece pieces count f deg degree degrees percent cent cents
-  dollar dollars buck bucks star stars x times way lane watt volt liter liters quart cup cups ton
-  tons dozen hundred thousand million pair pairs pc pcs ct pct fahrenheit celsius`;
+  weeks mo month months y yo yr yrs year years p pm o oclock o'clock o’clock est edt inch inches ft
+  foot feet yard yards meters mi mile miles km mph acre acres block blocks steps story stories oz
+  ounce lb lbs pound pounds gallon gallons pack piece pieces count f deg degree degrees percent cent
+  cents dollar dollars buck bucks star stars x times way lane watt volt liter liters quart cup cups
+  ton tons dozen hundred thousand million pair pairs pc pcs ct pct fahrenheit celsius`;
 
 const OFTEN_COUNTED = `house houses home homes door doors porch porches street streets roads cul
   neighborhood neighborhoods neighbor neighbors kid kids kiddo kiddos child children teen teens
@@ -44,7 +45,8 @@ const OFTEN_COUNTED = `house houses home homes door doors porch porches street s
   households residents guests students costumes`;
 
 const SWEETS = `snickers twix kitkat kitkats milky reese reeses hersheys butterfinger butterfingers
-  musketeers skittles smarties nerds airheads twizzlers m&m m&ms payday tootsie laffy starburst dum`;
+  musketeers skittles smarties nerds airheads twizzlers m&m m&ms payday tootsie laffy starburst
+  dum`;
 
 const OPINIONS = `amazing awesome epic excellent fantastic incredible perfect decent favorite best
   worst bad nice cute adorable scary spooky creepy haunted terrifying crazy insane funny silly huge
@@ -69,7 +71,8 @@ const THINGS = `baby toddler boy girl guy lady man woman mom dad grandma grandpa
   costume decor display party parade movie music horror jump halloween pumpkin jack skeleton ghost
   witch zombie spider monster vampire clown princess pirate ninja dino dinosaur disney blow bowl
   bucket pillow pillowcase trunk theme style vibe mask goblin tombstone pick choice crew team band
-  football wreck ramp bypass construction detour winner champion season edition daylight darkness turnout fundraiser`;
+  football wreck ramp bypass construction detour winner champion season edition daylight darkness
+  turnout fundraiser`;
 
 const TREATS = `treat goodie juice water ice cider cocoa popcorn pizza cookie cupcake chocolate
   caramel peanut almond gum taffy kit milk hershey crunch jolly swedish ring pop lollipop sucker`;
