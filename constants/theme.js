@@ -73,6 +73,13 @@ export const RADIUS = { control: 14, card: 18, sheet: 24, pill: 999 };
 export const TOUCH_SIZE = 44;
 export const TAB_BAR = { height: 72, margin: 16, rise: 24 };
 export const UNDER_HEADER = { marginHorizontal: SPACE.gutter, marginTop: SPACE.sm };
+export const UNDER_HEADER_CORNERS = {
+  position: 'absolute',
+  top: -RADIUS.sheet,
+  right: 0,
+  bottom: 0,
+  left: 0,
+};
 export const FLOATING_SHADOW = '0 6px 18px rgba(10, 6, 20, 0.22)';
 
 /** A six-digit hex color at the given opacity. */

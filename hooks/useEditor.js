@@ -5,21 +5,24 @@ import useLeaveGuard from './useLeaveGuard.js';
 import useSchemaForm from './useSchemaForm.js';
 
 /**
- * A form that fills a screen. It guards what was typed, and once `save` resolves to a toast
- * `{ message, icon }`, shows it and calls `leave`, which goes back by default.
+ * A form that fills a screen and guards what was typed. `save` resolves to a toast
+ * `{ message, icon }`. `finish` shows one and calls `leave`, which goes back by default.
  */
-export default function useEditor({ save, leave, ...options }) {
+export default function useEditor({ save, leave, hasOtherWork = false, ...options }) {
   const navigation = useNavigation();
-  const editor = useSchemaForm({
+  const { form, submit } = useSchemaForm({
     ...options,
-    async save(values) {
-      const { message, icon } = await save(values);
-      showToast(message, icon);
-      liftGuard();
-      if (leave) leave(values);
-      else navigation.goBack();
-    },
+    save: async (values) => finish(await save(values)),
   });
-  const liftGuard = useLeaveGuard(editor.form.formState.isDirty);
-  return editor;
+  const liftGuard = useLeaveGuard(form.formState.isDirty || hasOtherWork);
+
+  function finish({ message, icon }) {
+    showToast(message, icon);
+    liftGuard();
+    if (!navigation.isFocused()) return;
+    if (leave) leave(form.getValues());
+    else navigation.goBack();
+  }
+
+  return { form, submit, finish };
 }

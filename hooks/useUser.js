@@ -15,3 +15,7 @@ export function useUid() {
 export function useProfile() {
   return useFeed(profileFeed(useUid())).data ?? NO_PROFILE;
 }
+
+export function useIsModerator() {
+  return useProfile().role === 'moderator';
+}

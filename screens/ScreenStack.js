@@ -1,17 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import ModeratorsOnly from '../components/moderator/ModeratorsOnly.js';
 import usePalette from '../hooks/usePalette.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
 import AccountScreen from './account/AccountScreen.js';
 import MyVotesScreen from './account/MyVotesScreen.js';
 import SignInScreen from './account/SignInScreen.js';
 import HomeTabs from './HomeTabs.js';
+import * as MODERATOR_SCREENS from './moderator/index.js';
 import NeighborhoodScreen from './NeighborhoodScreen.js';
 import ReportFormScreen from './ReportFormScreen.js';
 import SearchScreen from './SearchScreen.js';
 import VoteFormScreen from './VoteFormScreen.js';
 
 const Stack = createNativeStackNavigator();
+
+const routesOf = (screens) =>
+  Object.entries(screens).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
 
 const SCREENS = {
   Home: HomeTabs,
@@ -32,9 +39,10 @@ export default function ScreenStack() {
   };
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      {Object.entries(SCREENS).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
+      {routesOf(SCREENS)}
+      <Stack.Group screenLayout={({ children }) => <ModeratorsOnly>{children}</ModeratorsOnly>}>
+        {routesOf(MODERATOR_SCREENS)}
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

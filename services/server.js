@@ -5,6 +5,7 @@ import { Refusal } from '../functions/domain/Refusal.js';
 import { SECOND } from '../functions/domain/time.js';
 
 export const REQUEST_TIMEOUT = 12 * SECOND;
+const POLL_GAP = 10 * SECOND;
 
 const ENDED_SESSION = [
   'auth/user-token-expired',
@@ -50,6 +51,27 @@ export async function callServer(name, input, timeout = REQUEST_TIMEOUT) {
     await refreshSession();
     return call();
   }
+}
+
+/** Watches a callable's answer, for data that the rules let no phone listen to. */
+export function pollServer(name, input, { onData, onError }) {
+  let timer;
+  let isStopped = false;
+  function ask() {
+    callServer(name, input).then(
+      (answer) => {
+        if (isStopped) return;
+        timer = setTimeout(ask, POLL_GAP);
+        onData(answer);
+      },
+      (refusal) => isStopped || onError(refusal),
+    );
+  }
+  ask();
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+  };
 }
 
 export async function fetchServerTime() {

@@ -1,7 +1,8 @@
 import { minBy } from 'es-toolkit';
 import { create } from 'zustand';
 
-import { kilometersBetween, neighborhoodAt } from '../utils/geography.js';
+import { KNOXVILLE_CENTER } from '../functions/domain/knoxCounty.js';
+import { kilometersBetween, neighborhoodAt, surroundingsOf } from '../utils/geography.js';
 import { useCountyStore } from './county.js';
 
 /** What other screens need to know about the home map. `center` is null until it has been shown. */
@@ -20,4 +21,9 @@ export function neighborhoodAtMapCenter() {
     neighborhoodAt(neighborhoods, center) ??
     minBy(neighborhoods, ({ centroid }) => kilometersBetween(center, centroid))
   );
+}
+
+/** Where another map should start: close in on what the home map was showing. */
+export function aroundMapCenter() {
+  return surroundingsOf(useMapViewStore.getState().center ?? KNOXVILLE_CENTER);
 }

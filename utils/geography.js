@@ -17,6 +17,12 @@ export function surroundingsOf(point) {
   return boundsAround(point, 0.035);
 }
 
+/** With a margin, so that what the bounds hold does not touch the edge of a map. */
+export function widened({ west, south, east, north }) {
+  const margin = Math.min(Math.max(east - west, north - south) * 0.12, 1);
+  return { west: west - margin, south: south - margin, east: east + margin, north: north + margin };
+}
+
 export function centerOf({ west, south, east, north }) {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }

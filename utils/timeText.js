@@ -13,6 +13,10 @@ export function dateText(millis) {
   return inKnoxville(millis).toFormat('MMM d');
 }
 
+export function dayText(millis) {
+  return inKnoxville(millis).toFormat('cccc, MMM d');
+}
+
 export function isSameDay(a, b) {
   return inKnoxville(a).toISODate() === inKnoxville(b).toISODate();
 }

@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 
 import { connectFirebase } from '../firebase.js';
 import { readSettings } from '../settings.js';
+import DateTimeInput from './DateTimeInput.js';
+import { pickFile, shareFile } from './files.js';
 import * as googleMap from './googleMap.js';
 
 export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
@@ -15,6 +17,9 @@ export function createPhoneAdapters() {
     connect: () => connectFirebase(readSettings().firebase, AUTH_PERSISTENCE),
     // Google's map crashes the app when it is mounted without a key.
     map: readSettings().hasMapsKey[Platform.OS] ? googleMap : null,
+    DateTimeInput,
+    pickFile,
+    shareFile,
     secureStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
   };
 }

@@ -1,15 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CROWD_WORDS, QUESTIONS } from '../../constants/questions.js';
-import { RADIUS } from '../../constants/theme.js';
 import { CROWD_LEVELS } from '../../functions/domain/report.js';
 import { breakdownAt } from '../../functions/domain/standing.js';
 import useHasLargeText from '../../hooks/useHasLargeText.js';
-import usePalette from '../../hooks/usePalette.js';
 import { useClockStore } from '../../stores/clock.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import Card from '../ui/Card.js';
 import { Row } from '../ui/layout.js';
+import Meter from '../ui/Meter.js';
 import Type from '../ui/Type.js';
 
 function readingOf(name, value) {
@@ -22,13 +21,10 @@ function readingOf(name, value) {
 }
 
 function Bar({ label, share, text, speech }) {
-  const palette = usePalette();
   return (
     <Row accessible role="img" aria-label={`${label}: ${speech}`} wraps>
       <Type style={useHasLargeText() ? styles.labelAbove : styles.label}>{label}</Type>
-      <View style={[styles.track, { backgroundColor: palette.line }]}>
-        <View style={[styles.fill, { flex: share, backgroundColor: palette.accent }]} />
-      </View>
+      <Meter share={share} />
       <Type kind="metaBold" style={styles.value}>
         {text}
       </Type>
@@ -51,7 +47,5 @@ export default function BreakdownCard({ summary }) {
 const styles = StyleSheet.create({
   label: { minWidth: 108 },
   labelAbove: { width: '100%' },
-  track: { flex: 1, flexDirection: 'row', height: 8, borderRadius: RADIUS.pill },
-  fill: { borderRadius: RADIUS.pill },
   value: { minWidth: 62, textAlign: 'right' },
 });

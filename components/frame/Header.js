@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
+import useBackButton from '../../hooks/useBackButton.js';
 import usePalette from '../../hooks/usePalette.js';
 import Glow from '../art/Glow.js';
 import Icon from '../ui/Icon.js';
@@ -19,17 +20,18 @@ const EXITS = {
 // The header does not scroll, so it grows less than the page.
 const CAPPED = { maxFontSizeMultiplier: 1.3, numberOfLines: 2 };
 
-/** `titleAction` is `{ label, onPress }`, and makes the title a button. */
-export default function Header({ eyebrow, title, titleAction, exit, actions }) {
+/** `titleAction` is `{ label, onPress }`, and makes the title a button. `onExit` replaces going back. */
+export default function Header({ eyebrow, title, titleAction, exit, onExit, actions }) {
   const navigation = useNavigation();
   const palette = usePalette();
   const paddingTop = useSafeAreaInsets().top + SPACE.md;
+  useBackButton(onExit);
   const Titles = titleAction ? Touchable : View;
 
   return (
     <Row style={[styles.header, { paddingTop, backgroundColor: palette.header }]}>
       <Glow style={styles.glow} />
-      {exit && <RoundButton {...EXITS[exit]} onPress={navigation.goBack} />}
+      {exit && <RoundButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />}
       <Titles style={styles.titles} {...titleAction}>
         <Type kind="meta" tone="onHeaderMuted" {...CAPPED}>
           {eyebrow}

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE } from '../../constants/theme.js';
+import { SPACE, UNDER_HEADER_CORNERS } from '../../constants/theme.js';
 import useAction from '../../hooks/useAction.js';
 import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
 import useTabClearance from '../../hooks/useTabClearance.js';
@@ -72,7 +72,7 @@ export default function HomeMap() {
         onBoundsChange={handleBoundsChange}
         onPress={handlePress}
         onLoad={handleTilesLoaded}
-        style={styles.map}
+        style={UNDER_HEADER_CORNERS}
       >
         {(view) => (
           <>
@@ -110,7 +110,6 @@ export default function HomeMap() {
 }
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', top: -RADIUS.sheet, right: 0, bottom: 0, left: 0 },
   overlay: { flex: 1, gap: SPACE.sm, padding: SPACE.lg, pointerEvents: 'box-none' },
   middle: {
     flex: 1,

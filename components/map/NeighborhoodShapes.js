@@ -6,7 +6,7 @@ import { bandOf } from '../../functions/domain/ranking.js';
 import usePalette from '../../hooks/usePalette.js';
 import { useCountyStore } from '../../stores/county.js';
 
-export const BandShape = memo(function BandShape({ outline, band }) {
+const BandShape = memo(function BandShape({ outline, band }) {
   const { map } = useAdapters();
   const { muted } = usePalette();
   const { color } = BANDS[band];

@@ -4,14 +4,8 @@ import { useRanked } from '../../hooks/useCounty.js';
 import { searchByName } from '../../utils/nameSearch.js';
 import SearchBox from '../forms/SearchBox.js';
 import { ListPage } from '../frame/Page.js';
-import { NO_COVERAGE } from './emptyStates.js';
+import { NO_COVERAGE, NO_MATCH } from './emptyStates.js';
 import RankedCard from './RankedCard.js';
-
-const NO_MATCH = {
-  icon: 'search',
-  title: 'No neighborhood by that name',
-  message: 'Try fewer letters, or look for it on the map.',
-};
 
 export default function NeighborhoodFinder({ onChoose }) {
   const [query, setQuery] = useState('');

@@ -24,7 +24,8 @@ export default function NeighborhoodFormFrame({ form, eyebrow, footer, children 
   };
   return (
     <Frame
-      exit="close"
+      exit={wantsAnother ? 'back' : 'close'}
+      onExit={wantsAnother ? () => setWantsAnother(false) : undefined}
       eyebrow={eyebrow}
       title={name ?? 'Pick a neighborhood'}
       titleAction={titleAction}

@@ -3,3 +3,9 @@ export const NO_COVERAGE = {
   title: 'Coverage coming soon',
   message: "We're still putting neighborhoods on the map. Check back before Halloween.",
 };
+
+export const NO_MATCH = {
+  icon: 'search',
+  title: 'No neighborhood by that name',
+  message: 'Try fewer letters, or look for it on the map.',
+};

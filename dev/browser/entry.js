@@ -5,7 +5,9 @@ import { enableScreens } from 'react-native-screens';
 import { signIn } from '../../services/auth.js';
 import { useMapViewStore } from '../../stores/mapView.js';
 import { connectEmulators } from '../connectEmulators.js';
+import DateTimeInput from './DateTimeInput.js';
 import { hasFault, stack } from './environment.js';
+import { pickFile, shareFile } from './files.js';
 import * as leafletMap from './leafletMap.js';
 
 export { default as Surround } from './PhoneColumn.js';
@@ -16,6 +18,9 @@ enableScreens();
 export const adapters = {
   connect: once(() => connectEmulators(stack, location.hostname, browserLocalPersistence)),
   map: hasFault('noMapsKey') ? null : leafletMap,
+  DateTimeInput,
+  pickFile,
+  shareFile,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(`secure:${key}`),
     setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),

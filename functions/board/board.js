@@ -1,11 +1,12 @@
 import { isEqual } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { readAtlasIndex } from '../atlas/atlas.js';
+import { publishAtlas } from '../atlas/atlas.js';
 import { packRow, ROW_SEPARATOR } from '../domain/boardRow.js';
 import { nextTurnAfter, pickSeason } from '../domain/season.js';
 import { RECENT_SPAN } from '../domain/summary.js';
 import { MINUTE, SECOND } from '../domain/time.js';
+import { readBundleIndex } from '../runtime/bundle.js';
 import { db } from '../runtime/firestore.js';
 import { ignoreLostRace, retryLostRaces, writeIfUnchanged } from '../runtime/optimistic.js';
 import { ageScores } from '../scores/ageScores.js';
@@ -37,7 +38,8 @@ function packRows(ids, standings, season, earlierRows = []) {
 
 async function publishEverything(draft) {
   const now = Date.now();
-  const [seasons, atlas] = await Promise.all([readRecentSeasons(now), readAtlasIndex()]);
+  const atlas = (await readBundleIndex('atlas')) ?? (await publishAtlas());
+  const seasons = await readRecentSeasons(now);
   const season = pickSeason(seasons, now);
   if (!seasons.includes(season)) {
     await seasonRef(season.year).create(seasonDocument(season)).catch(ignoreLostRace);

@@ -15,3 +15,9 @@ export function compareStandings(a, b) {
     b.itemCount - a.itemCount
   );
 }
+
+const collator = new Intl.Collator('en-US', { numeric: true });
+
+export function compareNames(a, b) {
+  return collator.compare(a.name, b.name);
+}

@@ -9,6 +9,8 @@ export const CROWD_LEVELS = ['light', 'moderate', 'packed'];
 export const SUPPLY_LEVELS = ['plenty', 'some', 'low'];
 export const REPORT_QUESTIONS = [...REPORT_RATINGS, 'crowd', 'supply'];
 
+export const PUBLIC_REPORT_FIELDS = ['id', 'createdAt', 'editedAt', ...REPORT_QUESTIONS, 'note'];
+
 const UNKNOWN_REPORT = "We couldn't tell which report this is. Please try again.";
 
 const answers = {

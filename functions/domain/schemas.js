@@ -19,6 +19,28 @@ export function documentId(message) {
 
 export const neighborhoodIdSchema = documentId('Please pick a neighborhood.');
 
+export const idSchema = documentId("We couldn't tell which one you mean. Please try again.");
+
+export const yesOrNoSchema = v.boolean('Please choose yes or no.');
+
+const NOT_A_MOMENT = 'Please pick a date and a time.';
+
+/** Epoch milliseconds in this century. */
+export const momentSchema = v.pipe(
+  v.number(NOT_A_MOMENT),
+  v.minValue(Date.UTC(2000), NOT_A_MOMENT),
+  v.maxValue(Date.UTC(2100), NOT_A_MOMENT),
+);
+
+export const nothingSchema = exactly({});
+export const byIdSchema = exactly({ id: idSchema });
+export const switchSchema = exactly({ id: idSchema, isOn: yesOrNoSchema });
+
+/** A check on a whole object whose message stands under one of its fields. */
+export function requireOf(field, isFine, message) {
+  return v.forward(v.check(isFine, message), [field]);
+}
+
 export function parseOrRefuse(schema, input) {
   const result = v.safeParse(schema, input, { abortEarly: true });
   if (!result.success) throw new Refusal('invalid', result.issues[0].message);

@@ -1,6 +1,8 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
+import { Refusal } from '../domain/Refusal.js';
+
 export const db = getFirestore(initializeApp());
 
 /** A document's fields with its times as epoch milliseconds, or null if it does not exist. */
@@ -12,4 +14,11 @@ export function fieldsOf(snapshot) {
       value instanceof Timestamp ? value.toMillis() : value,
     ]),
   );
+}
+
+/** Reads one `thing`, such as a "report", from the collection of that name. */
+export async function readOrRefuse(thing, id) {
+  const snapshot = await db.doc(`${thing}s/${id}`).get();
+  if (!snapshot.exists) throw new Refusal('not-found', `That ${thing} isn't there anymore.`);
+  return snapshot;
 }

@@ -2,7 +2,12 @@ import { createHmac, randomUUID } from 'node:crypto';
 
 import { groupBy, mapValues, omitBy, pick } from 'es-toolkit';
 
-import { CROWD_LEVELS, REPORT_RATINGS, SUPPLY_LEVELS } from '../domain/report.js';
+import {
+  CROWD_LEVELS,
+  PUBLIC_REPORT_FIELDS,
+  REPORT_RATINGS,
+  SUPPLY_LEVELS,
+} from '../domain/report.js';
 import { addTotals, summarize, totalVotes } from '../domain/summary.js';
 import { initialOf, reportsSince, sliceHolds } from './slices.js';
 
@@ -10,7 +15,6 @@ import { initialOf, reportsSince, sliceHolds } from './slices.js';
 // report's answers, and the latest reports in their public form. Both lists run newest first.
 
 const LATEST_COUNT = 20;
-const PUBLIC_FIELDS = ['id', 'createdAt', 'editedAt', ...REPORT_RATINGS, 'crowd', 'supply', 'note'];
 
 export function emptyTally() {
   return { salt: randomUUID(), votes: {}, reports: [], latest: [] };
@@ -19,7 +23,7 @@ export function emptyTally() {
 /** The salt is private and differs by neighborhood, so aliases cannot be joined into a route. */
 function publicForm(report, salt) {
   const reporter = createHmac('sha256', salt).update(report.userId).digest('base64url').slice(0, 8);
-  return { ...pick(report, PUBLIC_FIELDS), reporter };
+  return { ...pick(report, PUBLIC_REPORT_FIELDS), reporter };
 }
 
 export function replaceSlice(tally, slice, documents) {

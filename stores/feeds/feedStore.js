@@ -69,6 +69,7 @@ function connect(feed) {
   start();
   return {
     readers: 0,
+    refresh: watch,
     retry() {
       if (state()?.status !== 'live') start();
     },
@@ -96,4 +97,9 @@ export function openFeed(feed) {
 
 export function retryFeeds() {
   openFeeds.forEach((connection) => connection.retry());
+}
+
+/** Asks again now, for a polled feed that is known to have changed. */
+export function refreshFeed({ key }) {
+  openFeeds.get(key)?.refresh();
 }

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import { NO_STANDING } from '../../functions/domain/standing.js';
+import { useCountyStore } from '../../stores/county.js';
+import { placeLabels } from '../../utils/mapLabels.js';
+import NeighborhoodLabel from './NeighborhoodLabel.js';
+
+/** Names with no scores. A tap on one counts as a tap on the map beneath it. */
+export default function NeighborhoodNames({ view, onPress }) {
+  const neighborhoods = useCountyStore((county) => county.neighborhoods);
+  const labels = useMemo(() => {
+    const rows = neighborhoods.map((neighborhood) => ({ neighborhood, standing: NO_STANDING }));
+    return placeLabels(rows, view);
+  }, [neighborhoods, view]);
+
+  return labels.map(({ row: { neighborhood }, form }) => (
+    <NeighborhoodLabel
+      key={neighborhood.id}
+      neighborhood={neighborhood}
+      score={null}
+      onChoose={() => onPress(neighborhood.centroid)}
+      {...form}
+    />
+  ));
+}

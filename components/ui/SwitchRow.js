@@ -1,0 +1,30 @@
+import { StyleSheet, Switch } from 'react-native';
+
+import useAction from '../../hooks/useAction.js';
+import usePalette from '../../hooks/usePalette.js';
+import MenuRow from './MenuRow.js';
+
+/** A setting that takes effect at once. `onChange` may be slow, and may fail. */
+export default function SwitchRow({ isOn, onChange, ...row }) {
+  const palette = usePalette();
+  const [change, isChanging] = useAction(onChange);
+  return (
+    <MenuRow {...row}>
+      <Switch
+        aria-label={row.title}
+        value={isOn}
+        disabled={isChanging}
+        hitSlop={12}
+        trackColor={{ true: palette.accent, false: palette.muted }}
+        thumbColor={palette.onHeader}
+        activeThumbColor={palette.onHeader}
+        onValueChange={change}
+        style={styles.control}
+      />
+    </MenuRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { height: 28 },
+});

@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import FeedState from '../../components/feedback/FeedState.js';
+import Frame from '../../components/frame/Frame.js';
+import Page from '../../components/frame/Page.js';
+import ToolGrid from '../../components/moderator/ToolGrid.js';
+import LinkRows from '../../components/ui/LinkRows.js';
+import MenuRow from '../../components/ui/MenuRow.js';
+import Section from '../../components/ui/Section.js';
+import useFeed from '../../hooks/useFeed.js';
+import { overviewFeed } from '../../stores/feeds/moderatorFeeds.js';
+
+const TOOLS = {
+  reports: { screen: 'ReportFeed', icon: 'chatbubbles', title: 'Reports' },
+  neighborhoods: { screen: 'NeighborhoodList', icon: 'map', title: 'Neighborhoods' },
+  season: { screen: 'Season', icon: 'time', title: 'Season' },
+  moderators: { screen: 'Moderators', icon: 'shield-checkmark', title: 'Moderators' },
+};
+
+function choresFor(counts) {
+  return [
+    counts.neighborhoods === 0 && { ...TOOLS.neighborhoods, title: 'Put neighborhoods on the map' },
+    counts.moderators < 2 && { ...TOOLS.moderators, title: 'Add a second moderator' },
+  ].filter(Boolean);
+}
+
+export default function ModeratorHomeScreen() {
+  const { data: counts, status } = useFeed(useIsFocused() ? overviewFeed : null);
+  const chores = counts && choresFor(counts);
+
+  return (
+    <Frame eyebrow="Thanks for helping" title="Moderator tools">
+      <Page>
+        <ToolGrid tools={Object.values(TOOLS)} />
+        <Section title="Needs attention">
+          {chores ? <LinkRows links={chores} /> : <FeedState status={status} count={1} />}
+          {chores?.length === 0 && <MenuRow icon="checkmark" title="All caught up" />}
+        </Section>
+      </Page>
+    </Frame>
+  );
+}

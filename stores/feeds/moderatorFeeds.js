@@ -1,0 +1,16 @@
+import {
+  watchEveryNeighborhood,
+  watchModerators,
+  watchOverview,
+  watchReportFeed,
+} from '../../services/moderation.js';
+
+// None of these is saved on the phone.
+
+export const overviewFeed = { key: 'overview', watch: watchOverview };
+export const moderatorsFeed = { key: 'moderators', watch: watchModerators };
+export const everyNeighborhoodFeed = { key: 'everyNeighborhood', watch: watchEveryNeighborhood };
+
+export function reportFeed(until) {
+  return { key: `reports:${until}`, watch: (observer) => watchReportFeed(until, observer) };
+}
