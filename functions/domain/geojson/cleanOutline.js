@@ -22,6 +22,9 @@ export function cleanOutline(geometry) {
 
   const pieces = parts.flatMap(piecesOf);
   if (pieces.length === 0) throw new Refusal('invalid', TOO_SMALL);
+  // A sliver that was harmless in the whole may not be in what is left of it.
+  const lostRings = pieces.flat().length < parts.flat().length;
+  if (lostRings && edgesCross(pieces)) throw new Refusal('invalid', EDGES_CROSS);
 
   const lighter = simplified(pieces);
   if (!lighter) throw new Refusal('invalid', TOO_INTRICATE);

@@ -46,8 +46,8 @@ function readRing(positions) {
 }
 
 function readPoint(position) {
-  const lng = readDegrees(position?.[0]);
-  const lat = readDegrees(position?.[1]);
+  const lng = readDegrees(listOf(position)[0]);
+  const lat = readDegrees(position[1]);
   if (Math.abs(lng) > 180 || Math.abs(lat) > 180) throw new Refusal('invalid', PROJECTED);
   // Swapped, the eastern United States is still on the globe: it lands in Antarctica.
   if (lat > 90 || lat < ANTARCTIC_LATITUDE) throw new Refusal('invalid', SWAPPED);
@@ -55,9 +55,10 @@ function readPoint(position) {
 }
 
 function readDegrees(value) {
-  if (!Number.isFinite(value)) throw new Refusal('invalid', DAMAGED);
+  const degrees = typeof value === 'string' && value.trim() ? Number(value) : value;
+  if (!Number.isFinite(degrees)) throw new Refusal('invalid', DAMAGED);
   // JSON has no -0, so one would not survive being stored.
-  return Math.round(value * STEPS_PER_DEGREE) / STEPS_PER_DEGREE || 0;
+  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE || 0;
 }
 
 function listOf(value) {

@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { boundsOf, outlineOf } from '../outline.js';
 
@@ -6,8 +6,9 @@ import { boundsOf, outlineOf } from '../outline.js';
 // A test for intersecting edges would refuse those, so this measures how much ground a crossing
 // turns inside out, along evenly spaced east-west lines.
 
-const LINES = { fewest: 4, most: 64 };
-const MOST_HITS = 500_000;
+const MOST_LINES = 64;
+// A scribble passes each line very often, so it gets fewer of them.
+const MOST_HITS = 20_000;
 
 // About 500 square meters.
 const HARMLESS_SQUARE_DEGREES = 5e-8;
@@ -44,7 +45,9 @@ function groundOf(ring) {
 /** For each line, where the ring's edges pass it, and whether they head north or south. */
 function scan(ring) {
   const { south, north } = boundsOf(outlineOf([[ring]]));
-  const count = clamp(Math.floor(MOST_HITS / ring.length), LINES.fewest, LINES.most);
+  const travel = sumBy(ring.slice(1), (point, at) => Math.abs(point[1] - ring[at][1]));
+  const hitsPerLine = travel / (north - south);
+  const count = Math.min(Math.ceil(MOST_HITS / hitsPerLine), MOST_LINES);
   const spacing = (north - south) / count;
   const lines = Array.from({ length: count }, () => []);
   const linesBelow = (point) => Math.round((point[1] - south) / spacing);

@@ -10,7 +10,6 @@ export const MOST_BYTES = MOST_MEGABYTES * 1024 * 1024;
 export const MOST_NEIGHBORHOODS = 3000;
 export const TOO_LARGE = `This file is over our limit of ${MOST_MEGABYTES} MB. ${SPLIT_IT}`;
 
-const TOO_MANY = `This file is over our limit of ${MOST_NEIGHBORHOODS.toLocaleString('en-US')} neighborhoods. ${SPLIT_IT}`;
 const NO_FEATURES =
   'This file has no outlines in it. Please export it again with the neighborhoods selected.';
 
@@ -22,7 +21,10 @@ export function parseFeatures(text) {
   // Trimming also takes off a byte-order mark.
   const entries = entriesOf(parseJson(text.trim()));
   if (entries.length === 0) throw new Refusal('invalid', NO_FEATURES);
-  if (entries.length > MOST_NEIGHBORHOODS) throw new Refusal('invalid', TOO_MANY);
+  if (entries.length > MOST_NEIGHBORHOODS) {
+    const most = MOST_NEIGHBORHOODS.toLocaleString('en-US');
+    throw new Refusal('invalid', `This file is over our limit of ${most} outlines. ${SPLIT_IT}`);
+  }
 
   return entries.map((entry, index) => ({
     index,

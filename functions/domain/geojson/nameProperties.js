@@ -2,6 +2,7 @@ import { orderBy, sumBy } from 'es-toolkit';
 
 import { LONGEST_NAME, textOf } from './names.js';
 
+const PLAIN_NAME_KEY = /^name$/i;
 const NAME_KEY = /name|title|label|neigh|hood|nbh|subdiv|communit|district/i;
 const OTHER_SUBJECT_KEY = /state|county|city|country|owner|user|editor|contact|file|layer|desc/i;
 const ID_KEY = /id$/i;
@@ -15,10 +16,11 @@ const RECORD_KEEPING = /^https?:|^<|^-?\d+\.\d{3}|^\d{4}[-/]\d\d[-/]\d\d/;
 export function guessNameProperties(features) {
   const candidates = [...distinctValuesByKey(features)].map(([key, values]) => ({
     key,
+    tellsApart: values.size > features.length / 2,
     score: weightOfKey(key) * sumBy([...values], (value) => readabilityOf(value, key)),
   }));
   const ranked = orderBy(
-    candidates,
+    candidates.filter(({ score, tellsApart }) => score > 0 || tellsApart),
     [({ score }) => score > 0, ({ key }) => !ID_KEY.test(key), 'score'],
     ['desc'],
   );
@@ -34,7 +36,7 @@ function distinctValuesByKey(features) {
   for (const { properties } of features) {
     for (const [key, value] of Object.entries(properties)) {
       const text = textOf(value);
-      if (text === '' || (RECORD_KEEPING.test(text) && !NAME_KEY.test(key))) continue;
+      if (text === '' || (RECORD_KEEPING.test(text) && !PLAIN_NAME_KEY.test(key))) continue;
       valuesByKey.set(key, (valuesByKey.get(key) ?? new Set()).add(text));
     }
   }
@@ -42,7 +44,7 @@ function distinctValuesByKey(features) {
 }
 
 function weightOfKey(key) {
-  if (key.toLowerCase() === 'name') return 4;
+  if (PLAIN_NAME_KEY.test(key)) return 4;
   if (OTHER_SUBJECT_KEY.test(key)) return 0.5;
   return NAME_KEY.test(key) ? 3 : 1;
 }

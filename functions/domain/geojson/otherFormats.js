@@ -2,10 +2,12 @@ const CONVERT = 'Open it in QGIS or at mapshaper.org, export it as GeoJSON, and 
 
 const NOT_GEOJSON =
   "This doesn't look like GeoJSON. Please choose a .geojson file, or paste the whole text of one.";
+const BAD_START =
+  'This GeoJSON has other text in front of it, or is missing its start. Please copy everything from its first { to its last }.';
 const CUT_OFF =
   'This GeoJSON is cut off before its end. Please download it again, or paste the whole text.';
 const MISTYPED =
-  'This GeoJSON has a typing mistake, such as a stray comma or a curly quote. Please export a fresh copy, or find the spot at geojson.io.';
+  'This GeoJSON has a mistake in it, such as a stray comma, a curly quote or a NaN. Please export a fresh copy, or find the spot at geojson.io.';
 
 // Tried in order on the start of the text.
 const OPENINGS = [
@@ -31,7 +33,8 @@ export function explainText(text) {
   const opening = text.slice(0, OPENING_LENGTH);
   const [, message] = OPENINGS.find(([pattern]) => pattern.test(opening)) ?? [];
   if (message) return message;
-  if (!/^(\[\s*)?\{/.test(opening)) return NOT_GEOJSON;
+  if (!/^(\[\s*)?\{/.test(opening))
+    return opening.includes('"coordinates"') ? BAD_START : NOT_GEOJSON;
   return leavesBracketsOpen(text) ? CUT_OFF : MISTYPED;
 }
 
