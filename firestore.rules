@@ -23,6 +23,12 @@ service cloud.firestore {
         && profile().get('suspendedAt', null) == null;
     }
 
+    function isModerator() {
+      return request.auth != null
+        && request.auth.token.get('role', null) == 'moderator'
+        && profile().get('role', null) == 'moderator';
+    }
+
     function isRating(value) {
       return value is int && value >= 1 && value <= 5;
     }
@@ -37,7 +43,7 @@ service cloud.firestore {
     }
 
     match /{collection}/{id} {
-      allow read: if collection in ['atlas', 'boards', 'neighborhoods', 'scores', 'seasons'];
+      allow read: if collection in ['atlas', 'boards', 'listings', 'neighborhoods', 'scores', 'seasons'];
     }
 
     match /users/{uid} {
@@ -82,6 +88,20 @@ service cloud.firestore {
 
     match /ledgers/{id} {
       allow read: if isUser(resource.data.userId);
+    }
+
+    match /suggestions/{id} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /events/{id} {
+      allow read: if resource.data.verified == true || isUser(resource.data.submittedBy);
+      allow read: if isModerator();
+    }
+
+    match /sponsors/{id} {
+      allow read: if resource.data.active == true;
+      allow read: if isModerator();
     }
   }
 }

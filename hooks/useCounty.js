@@ -1,5 +1,6 @@
 import { useCountyStore } from '../stores/county.js';
 import { boardFeed } from '../stores/feeds/publicFeeds.js';
+import { provenAbsent } from '../utils/feedItem.js';
 import useFeedStatus from './useFeedStatus.js';
 
 /** The county as a feed, whose data is `select(county)` once it has loaded. */
@@ -15,7 +16,7 @@ export function useRanked() {
 
 /** The data is `{ neighborhood, standing, rank }`, or null if there is no such neighborhood. */
 export function useRankedRow(id) {
-  return useCounty((county) => county.byId.get(id) ?? null);
+  return provenAbsent(useCounty((county) => county.byId.get(id)));
 }
 
 export function useNeighborhoodName(id) {

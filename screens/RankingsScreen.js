@@ -4,7 +4,7 @@ import TabFrame from '../components/frame/TabFrame.js';
 import MapFailureBanner from '../components/map/MapFailureBanner.js';
 import { NO_COVERAGE } from '../components/neighborhood/emptyStates.js';
 import RankedCard from '../components/neighborhood/RankedCard.js';
-import ChipBar from '../components/ui/ChipBar.js';
+import ChipBar, { filteredOut } from '../components/ui/ChipBar.js';
 import { UNDER_HEADER } from '../constants/theme.js';
 import { useRanked } from '../hooks/useCounty.js';
 import useOpenNeighborhood from '../hooks/useOpenNeighborhood.js';
@@ -19,13 +19,6 @@ export default function RankingsScreen() {
   const { data: ranked, status } = useRanked();
   const { chips, rows, origin } = useRankingFilters(ranked);
 
-  const noMatch = {
-    icon: 'funnel',
-    title: 'Nothing matches right now',
-    message: 'Try fewer filters to see more neighborhoods.',
-    action: { title: 'Clear filters', onPress: () => chips.onChange([]) },
-  };
-
   return (
     <TabFrame
       eyebrow={dotted('Knox County', text.occasion)}
@@ -36,7 +29,7 @@ export default function RankingsScreen() {
       <ChipBar {...chips} />
       <ListPage
         feed={{ data: rows, status }}
-        empty={ranked?.length ? noMatch : NO_COVERAGE}
+        empty={ranked?.length ? filteredOut(chips.onChange) : NO_COVERAGE}
         keyExtractor={(row) => row.neighborhood.id}
         renderItem={({ item }) => (
           <RankedCard

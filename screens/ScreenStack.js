@@ -4,13 +4,17 @@ import ModeratorsOnly from '../components/moderator/ModeratorsOnly.js';
 import usePalette from '../hooks/usePalette.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
 import AccountScreen from './account/AccountScreen.js';
+import MySuggestionsScreen from './account/MySuggestionsScreen.js';
 import MyVotesScreen from './account/MyVotesScreen.js';
 import SignInScreen from './account/SignInScreen.js';
+import EventScreen from './events/EventScreen.js';
+import SuggestEventScreen from './events/SuggestEventScreen.js';
 import HomeTabs from './HomeTabs.js';
 import * as MODERATOR_SCREENS from './moderator/index.js';
 import NeighborhoodScreen from './NeighborhoodScreen.js';
 import ReportFormScreen from './ReportFormScreen.js';
 import SearchScreen from './SearchScreen.js';
+import SponsorScreen from './sponsors/SponsorScreen.js';
 import VoteFormScreen from './VoteFormScreen.js';
 
 const Stack = createNativeStackNavigator();
@@ -29,6 +33,10 @@ const SCREENS = {
   SignIn: SignInScreen,
   Account: AccountScreen,
   MyVotes: MyVotesScreen,
+  MySuggestions: MySuggestionsScreen,
+  Event: EventScreen,
+  SuggestEvent: SuggestEventScreen,
+  Sponsor: SponsorScreen,
 };
 
 export default function ScreenStack() {

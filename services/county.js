@@ -1,5 +1,3 @@
-import { collection, getDocsFromServer, getFirestore } from 'firebase/firestore';
-
 import { EMPTY_SUMMARY, scoreId } from '../functions/domain/summary.js';
 import { watchDocument } from './listeners.js';
 
@@ -7,15 +5,6 @@ const UNPUBLISHED_BOARD = { season: null, atlasVersion: null, rows: '', readAt: 
 
 export function watchBoard(observer) {
   return watchDocument('boards/current', (board) => board ?? UNPUBLISHED_BOARD, observer);
-}
-
-export async function fetchAtlas() {
-  const { docs } = await getDocsFromServer(collection(getFirestore(), 'atlas'));
-  const parts = docs.sort((a, b) => a.id - b.id).map((part) => part.data());
-  return {
-    version: parts[0]?.version ?? null,
-    entries: parts.flatMap((part) => JSON.parse(part.entries)),
-  };
 }
 
 function toDetail(score) {

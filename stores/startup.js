@@ -2,7 +2,7 @@ import { startClock, syncClock, tickClock, useClockOffsetStore } from './clock.j
 import { onChanceToConnect, reconnect, startConnection } from './connection.js';
 import { startCounty } from './county.js';
 import { openFeed, retryFeeds } from './feeds/feedStore.js';
-import { boardFeed } from './feeds/publicFeeds.js';
+import { boardFeed, listingsFeed } from './feeds/publicFeeds.js';
 import { discardSnapshot, keepSnapshotSaved, restoreSnapshot } from './feeds/snapshot.js';
 import { checkLocationPermission } from './location.js';
 import { restoreOnboarding } from './onboarding.js';
@@ -42,6 +42,7 @@ export function startStores() {
     startCounty(),
     keepSnapshotSaved(),
     openFeed(boardFeed),
+    openFeed(listingsFeed),
     startSession(),
     startOutbox(),
     onChanceToConnect(catchUp),

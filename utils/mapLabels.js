@@ -1,10 +1,8 @@
-import { partition } from 'es-toolkit';
-
 import { boundsContain } from './geography.js';
 
 // A view is `{ bounds, width, height }`. A box is `{ x, y, width, height }` around its middle, in points.
 
-export const LABEL_SIZE = { line: 24, score: 36, flagged: 52, runningLow: 104, longestName: 150 };
+const LABEL_SIZE = { line: 24, score: 36, flagged: 52, runningLow: 104, longestName: 150 };
 
 const NAME_LETTER_WIDTH = 7.5;
 const NAMES_BELOW_DEGREES_PER_POINT = 0.00026;
@@ -40,8 +38,8 @@ function formOf({ neighborhood, standing }, showsName, spellsOutLow) {
 }
 
 /**
- * Chooses labels that touch neither each other nor the `reserved` boxes. Those running low go
- * first, then the best, each in the fullest form that there is room for.
+ * Chooses labels that touch neither each other nor the `reserved` boxes. Earlier rows go
+ * first, each in the fullest form that there is room for.
  */
 export function placeLabels(ranked, view, reserved = []) {
   const isZoomedIn =
@@ -50,7 +48,7 @@ export function placeLabels(ranked, view, reserved = []) {
   const taken = [...reserved];
   const labels = [];
 
-  for (const row of partition(inView, ({ standing }) => standing.runningLow).flat()) {
+  for (const row of inView) {
     const { runningLow } = row.standing;
     const fit = [
       formOf(row, isZoomedIn, runningLow),

@@ -6,8 +6,9 @@ import { Platform } from 'react-native';
 import { connectFirebase } from '../firebase.js';
 import { readSettings } from '../settings.js';
 import DateTimeInput from './DateTimeInput.js';
-import { pickFile, shareFile } from './files.js';
+import * as files from './files.js';
 import * as googleMap from './googleMap.js';
+import * as handoffs from './handoffs.js';
 
 export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
 
@@ -18,8 +19,8 @@ export function createPhoneAdapters() {
     // Google's map crashes the app when it is mounted without a key.
     map: readSettings().hasMapsKey[Platform.OS] ? googleMap : null,
     DateTimeInput,
-    pickFile,
-    shareFile,
+    ...files,
+    ...handoffs,
     secureStorage: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
   };
 }

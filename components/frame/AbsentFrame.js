@@ -16,7 +16,7 @@ export default function AbsentFrame({ thing, feed }) {
           <EmptyState
             drawing="ghost"
             title={`We can't find that ${thing}`}
-            message="It may have been taken down, or the link may be an old one."
+            message="It may be over, or it may have been taken down."
             action={{ title: 'Look around', onPress: () => navigation.popTo('Home') }}
           />
         ) : (

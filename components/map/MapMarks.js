@@ -1,24 +1,45 @@
+import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { useEvents, useSponsors } from '../../hooks/useListings.js';
 import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
 import { useCountyStore } from '../../stores/county.js';
-import { placeLabels } from '../../utils/mapLabels.js';
+import { indexPins, placeMarks } from '../../utils/mapPins.js';
+import ListingPin from './ListingPin.js';
 import NeighborhoodLabel from './NeighborhoodLabel.js';
 
-/** Everything that stands on the home map, placed so that nothing piles up. */
-export default function MapMarks({ view }) {
+/** Everything that stands on the home map, in a steady order so that no native view moves. */
+export default function MapMarks({ view, onZoom }) {
   const openNeighborhood = useOpenNeighborhood();
   const ranked = useCountyStore((county) => county.ranked);
-  const labels = useMemo(() => placeLabels(ranked, view), [ranked, view]);
+  const events = useEvents().data;
+  const sponsors = useSponsors().data;
+  const pinIndexes = useMemo(
+    () => [indexPins('event', events ?? []), indexPins('sponsor', sponsors ?? [])],
+    [events, sponsors],
+  );
+  const { labels, pins } = useMemo(
+    () => placeMarks(ranked, pinIndexes, view),
+    [ranked, pinIndexes, view],
+  );
 
-  return labels.map(({ row: { neighborhood, standing }, form }) => (
-    <NeighborhoodLabel
-      key={neighborhood.id}
-      neighborhood={neighborhood}
-      score={standing.score}
-      runningLow={standing.runningLow}
-      onChoose={openNeighborhood}
-      {...form}
-    />
-  ));
+  return (
+    <>
+      {sortBy(labels, [({ row }) => row.neighborhood.id]).map(
+        ({ row: { neighborhood, standing }, form }) => (
+          <NeighborhoodLabel
+            key={neighborhood.id}
+            neighborhood={neighborhood}
+            score={standing.score}
+            runningLow={standing.runningLow}
+            onChoose={openNeighborhood}
+            {...form}
+          />
+        ),
+      )}
+      {pins.map((pin) => (
+        <ListingPin key={pin.key} pin={pin} onZoom={onZoom} />
+      ))}
+    </>
+  );
 }

@@ -1,5 +1,6 @@
-import { NOTE_LIMIT, noteLength } from '../../functions/domain/note.js';
+import { NOTE_LIMIT } from '../../functions/domain/note.js';
 import { REPORT_QUESTIONS } from '../../functions/domain/report.js';
+import { textLength } from '../../functions/domain/text.js';
 import QuestionField from '../forms/QuestionField.js';
 import TextField from '../forms/TextField.js';
 
@@ -14,7 +15,7 @@ export default function ReportFields({ form }) {
         name="note"
         label="Note (optional)"
         placeholder="About the area, never a house"
-        asideFor={(note) => `${noteLength(note)} / ${NOTE_LIMIT}`}
+        asideFor={(note) => `${textLength(note)} / ${NOTE_LIMIT}`}
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"

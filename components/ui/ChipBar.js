@@ -4,6 +4,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme.js';
 import Chip from './Chip.js';
 
+/** The empty state of a list that its filters have emptied. */
+export function filteredOut(onChange) {
+  return {
+    icon: 'funnel',
+    title: 'Nothing matches right now',
+    message: 'Try fewer filters to see more.',
+    action: { title: 'Clear filters', onPress: () => onChange([]) },
+  };
+}
+
 /** A line of filters, each `{ key, label }`. `chosen` lists the keys that are on. */
 export default function ChipBar({ filters, chosen, onChange }) {
   return (

@@ -7,7 +7,8 @@ import { useMapViewStore } from '../../stores/mapView.js';
 import { connectEmulators } from '../connectEmulators.js';
 import DateTimeInput from './DateTimeInput.js';
 import { hasFault, stack } from './environment.js';
-import { pickFile, shareFile } from './files.js';
+import * as files from './files.js';
+import * as handoffs from './handoffs.js';
 import * as leafletMap from './leafletMap.js';
 
 export { default as Surround } from './PhoneColumn.js';
@@ -19,8 +20,8 @@ export const adapters = {
   connect: once(() => connectEmulators(stack, location.hostname, browserLocalPersistence)),
   map: hasFault('noMapsKey') ? null : leafletMap,
   DateTimeInput,
-  pickFile,
-  shareFile,
+  ...files,
+  ...handoffs,
   secureStorage: {
     getItem: async (key) => localStorage.getItem(`secure:${key}`),
     setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),

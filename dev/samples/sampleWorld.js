@@ -5,11 +5,13 @@ import { publishAtlas } from '../../functions/atlas/atlas.js';
 import { rebuildBoard } from '../../functions/board/board.js';
 import { phaseAt } from '../../functions/domain/season.js';
 import { HOUR } from '../../functions/domain/time.js';
+import { publishListings } from '../../functions/listings/listings.js';
 import { db } from '../../functions/runtime/firestore.js';
 import { refreshScore } from '../../functions/scores/refreshScore.js';
 import { readCurrentSeason } from '../../functions/seasons/seasons.js';
 import { LOGINS } from '../logins.js';
 import { isSample, sampleReport, sampleReports, sampleVotes, withCharacters } from './activity.js';
+import { SAMPLE_SPONSORS, sampleEvents } from './listings.js';
 import { seasonInPhase } from './seasons.js';
 import {
   createLogin,
@@ -46,7 +48,11 @@ async function stageSeason(places, season, random) {
 export async function createSampleWorld(neighborhoods) {
   await Promise.all(Object.values(LOGINS).map(createLogin));
   const places = withCharacters(await writeNeighborhoods(neighborhoods));
-  await publishAtlas();
+  if (places.length > 0) {
+    await writeAll('events', sampleEvents(Date.now()));
+    await writeAll('sponsors', SAMPLE_SPONSORS);
+  }
+  await Promise.all([publishAtlas(), publishListings()]);
 
   return {
     /** Replaces the samples with the phase's own. What people have entered stays. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { Refusal } from './Refusal.js';
+import { textLength, tidyText } from './text.js';
 
 /** An object with these fields and no others. */
 export function exactly(fields) {
@@ -31,6 +32,38 @@ export const momentSchema = v.pipe(
   v.minValue(Date.UTC(2000), NOT_A_MOMENT),
   v.maxValue(Date.UTC(2100), NOT_A_MOMENT),
 );
+
+const NO_PIN = 'Please set the pin on the map.';
+const degrees = (most) =>
+  v.pipe(
+    v.number(NO_PIN),
+    v.minValue(-most, NO_PIN),
+    v.maxValue(most, NO_PIN),
+    v.transform((n) => Number(n.toFixed(5))),
+  );
+
+export const pointSchema = v.strictObject({ lat: degrees(90), lng: degrees(180) }, NO_PIN);
+
+export function textSchema(subject, limit) {
+  // The raw length comes first, so that a huge text is refused without being read.
+  const fits = (text) => text.length <= limit * 8 && textLength(text) <= limit;
+  return v.pipe(
+    v.string(`The ${subject} has to be text.`),
+    v.check(fits, `Please keep the ${subject} to ${limit} characters.`),
+    v.transform(tidyText),
+  );
+}
+
+export function paragraphSchema(subject, limit) {
+  return v.pipe(textSchema(subject, limit), v.nonEmpty(`Please add a ${subject}.`));
+}
+
+export function lineSchema(subject, limit) {
+  return v.pipe(
+    paragraphSchema(subject, limit),
+    v.transform((text) => text.replace(/\s+/g, ' ')),
+  );
+}
 
 export const nothingSchema = exactly({});
 export const byIdSchema = exactly({ id: idSchema });

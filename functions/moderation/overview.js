@@ -1,3 +1,4 @@
+import { activeSponsorsQuery, upcomingEventsQuery } from '../listings/listings.js';
 import { db } from '../runtime/firestore.js';
 import { moderatorsQuery } from './roles.js';
 
@@ -6,6 +7,9 @@ export async function readOverview() {
   const queries = {
     neighborhoods: db.collection('neighborhoods').where('active', '==', true),
     moderators: moderatorsQuery(),
+    waitingEvents: db.collection('events').where('verified', '==', false),
+    upcomingEvents: upcomingEventsQuery(),
+    sponsors: activeSponsorsQuery(),
   };
   const counts = Object.entries(queries).map(async ([name, query]) => [
     name,

@@ -9,17 +9,26 @@ import MenuRow from '../../components/ui/MenuRow.js';
 import Section from '../../components/ui/Section.js';
 import useFeed from '../../hooks/useFeed.js';
 import { overviewFeed } from '../../stores/feeds/moderatorFeeds.js';
+import { counted } from '../../utils/phrases.js';
 
 const TOOLS = {
   reports: { screen: 'ReportFeed', icon: 'chatbubbles', title: 'Reports' },
+  events: { screen: 'EventQueue', icon: 'calendar', title: 'Events' },
   neighborhoods: { screen: 'NeighborhoodList', icon: 'map', title: 'Neighborhoods' },
+  sponsors: { screen: 'SponsorList', icon: 'storefront', title: 'Sponsors' },
   season: { screen: 'Season', icon: 'time', title: 'Season' },
   moderators: { screen: 'Moderators', icon: 'shield-checkmark', title: 'Moderators' },
 };
 
 function choresFor(counts) {
   return [
+    counts.waitingEvents > 0 && {
+      ...TOOLS.events,
+      title: `${counted(counts.waitingEvents, 'event')} to verify`,
+    },
     counts.neighborhoods === 0 && { ...TOOLS.neighborhoods, title: 'Put neighborhoods on the map' },
+    counts.upcomingEvents === 0 && { ...TOOLS.events, title: "Add this season's events" },
+    counts.sponsors === 0 && { ...TOOLS.sponsors, title: 'Add a first sponsor' },
     counts.moderators < 2 && { ...TOOLS.moderators, title: 'Add a second moderator' },
   ].filter(Boolean);
 }

@@ -1,5 +1,7 @@
 import {
+  watchEveryEvent,
   watchEveryNeighborhood,
+  watchEverySponsor,
   watchModerators,
   watchOverview,
   watchReportFeed,
@@ -9,6 +11,8 @@ import {
 
 export const overviewFeed = { key: 'overview', watch: watchOverview };
 export const moderatorsFeed = { key: 'moderators', watch: watchModerators };
+export const everyEventFeed = { key: 'everyEvent', watch: watchEveryEvent };
+export const everySponsorFeed = { key: 'everySponsor', watch: watchEverySponsor };
 export const everyNeighborhoodFeed = { key: 'everyNeighborhood', watch: watchEveryNeighborhood };
 
 export function reportFeed(until) {

@@ -1,3 +1,4 @@
+import { watchMySuggestions } from '../../services/listings.js';
 import { watchProfile } from '../../services/profile.js';
 import { watchMyLedgers } from '../../services/reports.js';
 import { watchMyVotes } from '../../services/votes.js';
@@ -19,6 +20,7 @@ function personalFeed(name, watch) {
 
 export const profileFeed = personalFeed('profile', watchProfile);
 export const myVotesFeed = personalFeed('votes', watchMyVotes);
+export const mySuggestionsFeed = personalFeed('suggestions', watchMySuggestions);
 export const myLedgersFeed = personalFeed('ledgers', watchMyLedgers);
 
 export function forgetPersonalFeeds(uid) {

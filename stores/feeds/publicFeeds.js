@@ -1,5 +1,7 @@
 import { scoreId } from '../../functions/domain/summary.js';
-import { fetchAtlas, watchBoard, watchDetail } from '../../services/county.js';
+import { fetchBundle } from '../../services/bundles.js';
+import { watchBoard, watchDetail } from '../../services/county.js';
+import { watchListings } from '../../services/listings.js';
 import { clockNow } from '../clock.js';
 import { updateFeed, useFeedStore } from './feedStore.js';
 
@@ -12,7 +14,7 @@ function watchBoardAndAtlas(observer) {
 
   async function downloadAtlas() {
     const wanted = latestBoard.atlasVersion;
-    const atlas = await fetchAtlas().finally(() => (download = null));
+    const atlas = await fetchBundle('atlas').finally(() => (download = null));
     if (!latestBoard) return;
     if (atlas.version === latestBoard.atlasVersion) {
       updateFeed({ key: 'atlas', isSaved: true }, { data: atlas, asOf: clockNow() });
@@ -38,6 +40,8 @@ function watchBoardAndAtlas(observer) {
 }
 
 export const boardFeed = { key: 'board', isSaved: true, watch: watchBoardAndAtlas };
+
+export const listingsFeed = { key: 'listings', isSaved: true, watch: watchListings };
 
 export function detailFeed(subject) {
   return {

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { KNOXVILLE_CENTER } from '../../functions/domain/knoxCounty.js';
 import { innerPointOf, outlineContains } from '../../functions/domain/outline.js';
 import { boundsAround, coverageAt, neighborhoodAt } from '../../utils/geography.js';
-import { placeLabels } from '../../utils/mapLabels.js';
+import { indexPins, placeMarks } from '../../utils/mapPins.js';
 import { square } from '../support/fixtures.js';
 import { placeOf, rowOf } from '../support/rows.js';
 
@@ -49,7 +49,7 @@ test('labels never overlap', () => {
   const property = fc.property(
     fc.array(row, { minLength: 30, maxLength: 60 }),
     fc.constantFrom(0.04, 0.1, 0.5),
-    (rows, zoom) => combinations(placeLabels(rows, viewOf(zoom)), 2).every(areApart),
+    (rows, zoom) => combinations(placeMarks(rows, [], viewOf(zoom)).labels, 2).every(areApart),
   );
   fc.assert(property, { seed: 1031, numRuns: 40 });
 });
@@ -61,11 +61,49 @@ test('running low wins a crowded spot, and names come with zooming in', () => {
     rowOf('Unknown', square(0, 0.01)),
   ];
   const shown = (zoom) =>
-    placeLabels(rows, viewOf(zoom)).map(({ row, form }) => [row.neighborhood.name, form.showsName]);
+    placeMarks(rows, [], viewOf(zoom)).labels.map(({ row, form }) => [
+      row.neighborhood.name,
+      form.showsName,
+    ]);
   expect(shown(0.2)).toEqual([['Low', false]]);
   expect(shown(0.02)).toEqual([
     ['Low', true],
     ['Best', true],
     ['Unknown', true],
   ]);
+});
+
+test('events cluster when zoomed out, and those at one venue stay together, each reachable', () => {
+  const at = (id, east) => ({
+    id,
+    location: { ...KNOXVILLE_CENTER, lng: KNOXVILLE_CENTER.lng + east },
+  });
+  const events = indexPins('event', [at('a', 0), at('b', 0), at('c', 0.01)]);
+  const idsAt = (zoom) =>
+    placeMarks([], [events], viewOf(zoom))
+      .pins.map((pin) =>
+        pin
+          .listItems()
+          .map(({ id }) => id)
+          .sort()
+          .join(''),
+      )
+      .sort();
+  expect(idsAt(0.2)).toEqual(['abc']);
+  expect(idsAt(0.012)).toEqual(['ab', 'c']);
+});
+
+test('a sponsor steps aside for Running low, and one with no place gets no pin', () => {
+  const sponsors = indexPins('sponsor', [
+    { id: 'here', location: KNOXVILLE_CENTER },
+    { id: 'online', location: null },
+  ]);
+  const { labels, pins } = placeMarks(
+    [rowOf('Low', square(), { score: 50, runningLow: true })],
+    [sponsors],
+    viewOf(0.1),
+  );
+  expect(labels[0].form.spellsOutLow).toBe(true);
+  expect(pins).toHaveLength(1);
+  expect(Math.abs(pins[0].box.y - labels[0].box.y)).toBeGreaterThan(36);
 });

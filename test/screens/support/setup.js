@@ -34,9 +34,9 @@ jest.mock('../../../services/listeners.js', () => ({
   pauseListeners: jest.fn(),
   resumeListeners: jest.fn(),
 }));
-jest.mock('../../../services/county.js', () => ({
-  ...jest.requireActual('../../../services/county.js'),
-  fetchAtlas: async () => mockServer.atlas,
+jest.mock('../../../services/bundles.js', () => ({
+  ...jest.requireActual('../../../services/bundles.js'),
+  fetchBundle: async (name) => mockServer[name],
 }));
 jest.mock('../../../services/server.js', () => ({
   ...jest.requireActual('../../../services/server.js'),

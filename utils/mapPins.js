@@ -1,0 +1,60 @@
+import { partition } from 'es-toolkit';
+import Supercluster from 'supercluster';
+
+import { boxAt, boxesTouch, placeLabels } from './mapLabels.js';
+
+const PIN_SIZES = { event: { width: 52, height: 24 }, sponsor: { width: 96, height: 24 } };
+const TILE_POINTS = 256;
+const NUDGES = [0, 1, -1, 2, -2];
+
+/** Indexes events or sponsors once, so that each pan or zoom only looks its pins up. */
+export function indexPins(kind, items) {
+  const features = items
+    .filter(({ location }) => location)
+    .map((item) => ({
+      type: 'Feature',
+      properties: item,
+      geometry: { type: 'Point', coordinates: [item.location.lng, item.location.lat] },
+    }));
+  const options = { radius: PIN_SIZES[kind].width + 8, extent: TILE_POINTS, maxZoom: 22 };
+  return { kind, clusters: new Supercluster(options).load(features) };
+}
+
+function pinsIn({ kind, clusters }, { bounds: { west, south, east, north }, width }) {
+  const zoom = Math.log2((360 * width) / TILE_POINTS / (east - west));
+  return clusters.getClusters([west, south, east, north], zoom).map(({ geometry, properties }) => {
+    const { cluster_id: clusterId, point_count: count = 1 } = properties;
+    const leaves = () => clusters.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties);
+    return {
+      key: `${kind}-${clusterId ?? properties.id}`,
+      kind,
+      count,
+      point: { lng: geometry.coordinates[0], lat: geometry.coordinates[1] },
+      listItems: count > 1 ? leaves : () => [properties],
+    };
+  });
+}
+
+/** A pin is never left out. It steps up or down to find room, if there is any. */
+function nudged(pin, view, taken) {
+  const size = PIN_SIZES[pin.kind];
+  const step = ((size.height + 6) / view.height) * (view.bounds.north - view.bounds.south);
+  const spots = NUDGES.map((steps) => {
+    const point = { ...pin.point, lat: pin.point.lat + steps * step };
+    return { ...pin, point, box: boxAt(point, view, size) };
+  });
+  return spots.find(({ box }) => !taken.some((other) => boxesTouch(box, other))) ?? spots[0];
+}
+
+/** All that stands on the map. Running low gets its room first, then pins, then the best scores. */
+export function placeMarks(ranked, pinIndexes, view) {
+  const [low, others] = partition(ranked, ({ standing }) => standing.runningLow);
+  const warnings = placeLabels(low, view);
+  const taken = warnings.map(({ box }) => box);
+  const pins = [];
+  for (const pin of pinIndexes.flatMap((index) => pinsIn(index, view))) {
+    pins.push(nudged(pin, view, taken));
+    taken.push(pins.at(-1).box);
+  }
+  return { pins, labels: [...warnings, ...placeLabels(others, view, taken)] };
+}
