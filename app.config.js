@@ -28,6 +28,7 @@ export default {
       projectId: env.FIREBASE_PROJECT_ID,
       appId: env.FIREBASE_APP_ID,
     },
+    contactEmail: env.CONTACT_EMAIL,
     hasMapsKey: {
       ios: Boolean(env.GOOGLE_MAPS_IOS_KEY),
       android: Boolean(env.GOOGLE_MAPS_ANDROID_KEY),

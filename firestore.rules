@@ -29,6 +29,10 @@ service cloud.firestore {
         && profile().get('role', null) == 'moderator';
     }
 
+    function isOwnMissingDocument(id) {
+      return request.auth != null && resource == null && id.matches(request.auth.uid + '_.*');
+    }
+
     function isRating(value) {
       return value is int && value >= 1 && value <= 5;
     }
@@ -47,17 +51,48 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
+      function isText(value, longest) {
+        return value is string && value.size() <= longest;
+      }
+
       function isValidProfile(user, before) {
-        return user.diff(before).affectedKeys().hasOnly(['isAdultConfirmed', 'displayName', 'createdAt'])
+        let changed = user.diff(before).affectedKeys();
+        return changed.hasOnly([
+            'isAdultConfirmed', 'displayName', 'createdAt', 'termsAcceptedAt', 'alertsOn', 'pushToken'
+          ])
+          && !('deletedAt' in before)
           && user.isAdultConfirmed == true
-          && user.get('displayName', '') is string
-          && user.get('displayName', '').size() <= 60
-          && user.createdAt == before.get('createdAt', request.time);
+          && user.createdAt == before.get('createdAt', request.time)
+          && (!('termsAcceptedAt' in changed) || user.termsAcceptedAt == request.time)
+          && user.get('alertsOn', false) is bool
+          && isText(user.get('displayName', ''), 60)
+          && isText(user.get('pushToken', ''), 1000);
       }
 
       allow get: if isUser(uid);
       allow create: if isUser(uid) && isValidProfile(request.resource.data, {});
-      allow update: if mayWriteAs(uid) && isValidProfile(request.resource.data, resource.data);
+      allow update: if isValidProfile(request.resource.data, resource.data)
+        && (mayWriteAs(uid) || isUser(uid) && onlyStopsAlerts(request.resource.data, resource.data));
+
+      // The one thing that a suspended user may still do.
+      function onlyStopsAlerts(user, before) {
+        return user.diff(before).affectedKeys().hasOnly(['alertsOn', 'pushToken'])
+          && !('pushToken' in user);
+      }
+    }
+
+    match /savedNeighborhoods/{id} {
+      function isValidSave(save) {
+        return save.keys().hasOnly(['userId', 'neighborhoodId', 'notifyLow'])
+          && id == save.userId + '_' + save.neighborhoodId
+          && save.notifyLow is bool
+          && isActiveNeighborhood(save.neighborhoodId);
+      }
+
+      allow read, delete: if isUser(resource.data.userId);
+      allow delete: if isOwnMissingDocument(id);
+      allow create, update: if mayWriteAs(request.resource.data.userId)
+        && isValidSave(request.resource.data);
     }
 
     match /votes/{id} {
@@ -76,7 +111,7 @@ service cloud.firestore {
           && isActiveNeighborhood(vote.neighborhoodId);
       }
 
-      allow get: if request.auth != null && resource == null && id.matches(request.auth.uid + '_.*');
+      allow get: if isOwnMissingDocument(id);
       allow read: if isUser(resource.data.userId);
       allow create, update: if mayWriteAs(request.resource.data.userId)
         && isValidVote(request.resource.data);

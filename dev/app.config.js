@@ -1,6 +1,6 @@
 import shipped from '../app.config.js';
 
-const { name, slug, scheme, version, userInterfaceStyle, platforms, extra } = shipped;
+const { name, slug, scheme, version, userInterfaceStyle, platforms } = shipped;
 
 export default {
   name,
@@ -8,6 +8,6 @@ export default {
   scheme,
   version,
   userInterfaceStyle,
-  extra,
+  extra: { ...shipped.extra, contactEmail: 'hello@porchglow.test' },
   platforms: [...platforms, 'web'],
 };

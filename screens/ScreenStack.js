@@ -4,8 +4,12 @@ import ModeratorsOnly from '../components/moderator/ModeratorsOnly.js';
 import usePalette from '../hooks/usePalette.js';
 import useReducedMotion from '../hooks/useReducedMotion.js';
 import AccountScreen from './account/AccountScreen.js';
+import DeleteAccountScreen from './account/DeleteAccountScreen.js';
+import EditReportScreen from './account/EditReportScreen.js';
+import MyReportsScreen from './account/MyReportsScreen.js';
 import MySuggestionsScreen from './account/MySuggestionsScreen.js';
 import MyVotesScreen from './account/MyVotesScreen.js';
+import PolicyScreen from './account/PolicyScreen.js';
 import SignInScreen from './account/SignInScreen.js';
 import EventScreen from './events/EventScreen.js';
 import SuggestEventScreen from './events/SuggestEventScreen.js';
@@ -37,6 +41,10 @@ const SCREENS = {
   Event: EventScreen,
   SuggestEvent: SuggestEventScreen,
   Sponsor: SponsorScreen,
+  MyReports: MyReportsScreen,
+  EditReport: EditReportScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Policy: PolicyScreen,
 };
 
 export default function ScreenStack() {

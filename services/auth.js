@@ -1,13 +1,16 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   getAuth,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 
 import { Refusal } from '../functions/domain/Refusal.js';
-import { sessionEnded, unreachable } from './server.js';
+import { MINUTE } from '../functions/domain/time.js';
+import { callServer, sessionEnded, unreachable } from './server.js';
 
 const NO_MATCH = "That email and password don't match. Try again, or reset your password.";
 const WEAK_PASSWORD = 'Please choose a stronger password.';
@@ -57,4 +60,12 @@ export async function requestPasswordReset({ email }) {
 
 export function signOut() {
   return getAuth().signOut();
+}
+
+export async function deleteAccount(password) {
+  const user = getAuth().currentUser;
+  if (!user) throw sessionEnded();
+  const credential = EmailAuthProvider.credential(user.email, password);
+  await reauthenticateWithCredential(user, credential).catch(refuse);
+  await callServer('deleteAccount', {}, MINUTE);
 }

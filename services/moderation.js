@@ -15,6 +15,9 @@ export const setModerator = (email, isOn) => callServer('setModerator', { email,
 export const watchReportFeed = (until, observer) => pollServer('listReports', { until }, observer);
 export const setReportHidden = (id, isOn) => callServer('setReportHidden', { id, isOn });
 
+export const watchSuspensions = (observer) => pollServer('listSuspensions', {}, observer);
+export const setAuthorSuspended = (id, isOn) => callServer('setAuthorSuspended', { id, isOn });
+
 export const saveSeason = (season) => callServer('saveSeason', season);
 
 export const watchEveryEvent = (observer) => watchCollection('events', [], observer);

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { watchUser } from '../services/auth.js';
 import { createProfile } from '../services/profile.js';
-import { openFeed, useFeedStore } from './feeds/feedStore.js';
+import { onceLive, openFeed } from './feeds/feedStore.js';
 import { forgetPersonalFeeds, profileFeed } from './feeds/personalFeeds.js';
 import { createPersistedStore } from './persisted.js';
 
@@ -27,10 +27,8 @@ export function whileSignedIn(start) {
 /** The profile is made when it is found missing, which also mends a sign-up that was cut off. */
 function keepProfile(uid) {
   const feed = profileFeed(uid);
-  const stopChecking = useFeedStore.subscribe(({ [feed.key]: profile }) => {
-    if (profile?.status !== 'live') return;
-    stopChecking();
-    if (!profile.data.createdAt && !profile.data.deletedAt) createProfile(uid).catch(noop);
+  const stopChecking = onceLive(feed, ({ createdAt, deletedAt }) => {
+    if (!createdAt && !deletedAt) createProfile(uid).catch(noop);
   });
   const close = openFeed(feed);
   return () => {

@@ -4,7 +4,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
 import { connectFirebase } from '../firebase.js';
-import { readSettings } from '../settings.js';
+import { readSettings, requireSettings } from '../settings.js';
 import DateTimeInput from './DateTimeInput.js';
 import * as files from './files.js';
 import * as googleMap from './googleMap.js';
@@ -15,7 +15,7 @@ export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
 /** What `App` stands on, as a phone provides it. docs/architecture.md describes each. */
 export function createPhoneAdapters() {
   return {
-    connect: () => connectFirebase(readSettings().firebase, AUTH_PERSISTENCE),
+    connect: () => connectFirebase(requireSettings().firebase, AUTH_PERSISTENCE),
     // Google's map crashes the app when it is mounted without a key.
     map: readSettings().hasMapsKey[Platform.OS] ? googleMap : null,
     DateTimeInput,

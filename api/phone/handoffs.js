@@ -13,6 +13,9 @@ export const openMaps = (link) => Linking.openURL(link).catch(refuseWithout('map
 
 export const dial = (phone) => Linking.openURL(`tel:${phone}`).catch(refuseWithout('phone'));
 
+export const writeEmail = (address) =>
+  Linking.openURL(`mailto:${address}`).catch(refuseWithout('mail'));
+
 export const openWebsite = (link) => openBrowserAsync(link).catch(refuseWithout('browser'));
 
 export const openSettings = () => Linking.openSettings();

@@ -1,6 +1,8 @@
+import { useAdapters } from '../../contexts/AdaptersContext.js';
 import useAction from '../../hooks/useAction.js';
-import { signOut } from '../../services/auth.js';
+import { useUid } from '../../hooks/useUser.js';
 import { confirm, showToast } from '../../stores/feedback.js';
+import { signOutOfPhone } from '../../stores/leaving.js';
 import { useOutboxStore } from '../../stores/outbox/outbox.js';
 import MenuRow from '../ui/MenuRow.js';
 
@@ -14,10 +16,12 @@ const UNSENT_WARNING = {
 };
 
 export default function SignOutRow() {
+  const { pushGateway } = useAdapters();
+  const uid = useUid();
   const hasUnsent = useOutboxStore(({ entries }) => entries.length > 0);
   const [leave] = useAction(async () => {
     if (hasUnsent && !(await confirm(UNSENT_WARNING))) return;
-    await signOut();
+    await signOutOfPhone(uid, pushGateway);
     showToast("You're signed out.");
   });
   return <MenuRow icon="log-out" title="Sign out" onPress={leave} />;

@@ -1,17 +1,26 @@
+import useReportMenu from '../../hooks/useReportMenu.js';
+import { useBlockStore } from '../../stores/blocks.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import ReportCard from '../neighborhood/ReportCard.js';
+import Caption from '../ui/Caption.js';
 import MenuRow from '../ui/MenuRow.js';
 import Section from '../ui/Section.js';
 
 export default function LatestReports({ reports }) {
   const isLive = usePhaseStore(({ phase }) => phase === 'live');
+  const blocked = useBlockStore(({ reporters }) => reporters);
+  const openMenu = useReportMenu();
+  const shown = reports.filter(({ reporter }) => !blocked.includes(reporter));
   if (!isLive && reports.length === 0) return null;
   return (
     <Section title="Latest reports">
       {reports.length === 0 && <MenuRow icon="moon" title="No reports yet tonight—be the first" />}
-      {reports.map((report) => (
-        <ReportCard key={report.id} report={report} />
+      {shown.map((report) => (
+        <ReportCard key={report.id} report={report} onMore={() => openMenu(report)} />
       ))}
+      {shown.length < reports.length && (
+        <Caption icon="ban">Reports from people you've blocked are hidden.</Caption>
+      )}
     </Section>
   );
 }

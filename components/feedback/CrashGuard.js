@@ -1,7 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Component } from 'react';
 
-import { MissingSettings } from '../../api/firebase.js';
+import { MissingSettings } from '../../api/settings.js';
 import { discardSnapshot } from '../../stores/feeds/snapshot.js';
 import EmptyState from './EmptyState.js';
 

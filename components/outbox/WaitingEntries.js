@@ -5,6 +5,7 @@ import Banner from '../feedback/Banner.js';
 export default function WaitingEntries({ neighborhoodId }) {
   const entries = useOutboxStore((box) => box.entries);
   return entries
+    .filter(({ kind }) => kind !== 'save')
     .filter(({ payload }) => !neighborhoodId || payload.neighborhoodId === neighborhoodId)
     .map(({ id, kind, neighborhoodName }) => (
       <Banner

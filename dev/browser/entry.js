@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import { signIn } from '../../services/auth.js';
 import { useMapViewStore } from '../../stores/mapView.js';
 import { connectEmulators } from '../connectEmulators.js';
+import { createMemoryPushGateway } from '../memoryPushGateway.js';
 import DateTimeInput from './DateTimeInput.js';
 import { hasFault, stack } from './environment.js';
 import * as files from './files.js';
@@ -19,6 +20,9 @@ enableScreens();
 export const adapters = {
   connect: once(() => connectEmulators(stack, location.hostname, browserLocalPersistence)),
   map: hasFault('noMapsKey') ? null : leafletMap,
+  pushGateway: hasFault('noPush')
+    ? undefined
+    : createMemoryPushGateway(() => hasFault('pushRefused')),
   DateTimeInput,
   ...files,
   ...handoffs,

@@ -9,6 +9,7 @@ const describe = (title) => async (message) => {
 
 export const openMaps = describe('A phone opens its maps app');
 export const dial = describe('A phone calls');
+export const writeEmail = describe('A phone starts an email to');
 export const openWebsite = describe('A phone opens its browser');
 export const openSettings = describe('A phone opens its settings');
 export const shareText = describe('A phone shares');

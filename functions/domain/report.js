@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { noteSchema } from './note.js';
 import { ratingSchema } from './ratings.js';
-import { exactly, neighborhoodIdSchema } from './schemas.js';
+import { exactly, idSchema, neighborhoodIdSchema } from './schemas.js';
 
 export const REPORT_RATINGS = ['candyQuality', 'participation', 'decorations'];
 export const CROWD_LEVELS = ['light', 'moderate', 'packed'];
@@ -28,3 +28,5 @@ export const reportSchema = exactly({
   id: v.pipe(v.string(UNKNOWN_REPORT), v.uuid(UNKNOWN_REPORT)),
   ...reportFormSchema.entries,
 });
+
+export const reportEditSchema = exactly({ id: idSchema, ...answers });

@@ -4,6 +4,7 @@ import { MINUTE } from './time.js';
 
 const REPORT_GAP = 10 * MINUTE;
 const REPORTS_PER_NIGHT = 30;
+const AMEND_SPAN = 30 * MINUTE;
 
 /** A ledger is what one person has reported in one season. */
 export const EMPTY_LEDGER = { count: 0, lastReportAt: {} };
@@ -32,4 +33,9 @@ export function limitRefusal(ledger, neighborhoodId, now) {
     return new Refusal('too-soon', `You just reported here—try again in ${minutes} min.`);
   }
   return null;
+}
+
+/** How much longer a report can be edited or deleted. */
+export function amendTimeLeft({ createdAt }, now) {
+  return Math.min(createdAt + AMEND_SPAN - now, AMEND_SPAN);
 }

@@ -12,6 +12,7 @@ import {
 import { moderatorCallable } from '../runtime/callable.js';
 import { fieldsOf, readOrRefuse } from '../runtime/firestore.js';
 import { rescoreNow } from '../scores/rescore.js';
+import { clearFlags } from './flags.js';
 import { moderatorAction } from './moderatorAction.js';
 import { readOverview } from './overview.js';
 import { readReportFeed } from './reportFeed.js';
@@ -22,6 +23,7 @@ import {
   revokeRole,
   uidOf,
 } from './roles.js';
+import { readSuspensions, restoreAuthor, suspendAuthor } from './suspensions.js';
 
 export const appointFirstModerators = onSchedule('every 5 minutes', appointFromParameter);
 
@@ -43,9 +45,17 @@ export const listReports = moderatorCallable(
   readReportFeed,
 );
 
+/** Either verdict settles the report's flags. */
 export const setReportHidden = moderatorAction(switchSchema, async ({ id, isOn }) => {
   const report = await readOrRefuse('report', id);
   await report.ref.update({ hidden: isOn });
-  await rescoreNow({ reports: [fieldsOf(report)] });
-  return { action: `${isOn ? 'hide' : 'unhide'} report`, subjectIds: [id] };
+  await Promise.all([rescoreNow({ reports: [fieldsOf(report)] }), clearFlags(id)]);
+  return { action: `${isOn ? 'hide' : 'show'} report`, subjectIds: [id] };
+});
+
+export const listSuspensions = moderatorCallable(nothingSchema, readSuspensions);
+
+export const setAuthorSuspended = moderatorAction(switchSchema, async ({ id, isOn }) => {
+  await (isOn ? suspendAuthor(id) : restoreAuthor(id));
+  return { action: `${isOn ? 'suspend' : 'restore'} author of report`, subjectIds: [id] };
 });

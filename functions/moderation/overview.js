@@ -7,6 +7,7 @@ export async function readOverview() {
   const queries = {
     neighborhoods: db.collection('neighborhoods').where('active', '==', true),
     moderators: moderatorsQuery(),
+    flags: db.collection('flags'),
     waitingEvents: db.collection('events').where('verified', '==', false),
     upcomingEvents: upcomingEventsQuery(),
     sponsors: activeSponsorsQuery(),

@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { accountRefusal } from '../domain/account.js';
 import { Refusal } from '../domain/Refusal.js';
 import { EMPTY_LEDGER, limitRefusal, windowRefusal } from '../domain/reportLimits.js';
 import { db, fieldsOf } from '../runtime/firestore.js';
@@ -32,7 +33,10 @@ export async function storeReport({ id, ...answers }, { uid }) {
 
     const now = Date.now();
     const ledger = ledgerSnapshot.data() ?? EMPTY_LEDGER;
-    const refusal = windowRefusal(season, now) ?? limitRefusal(ledger, neighborhoodId, now);
+    const refusal =
+      accountRefusal({ suspendedAt: ledger.suspended }) ??
+      windowRefusal(season, now) ??
+      limitRefusal(ledger, neighborhoodId, now);
     if (refusal) throw refusal;
 
     const owner = { userId: uid, season: season.year };

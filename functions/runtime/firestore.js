@@ -22,3 +22,22 @@ export async function readOrRefuse(thing, id) {
   if (!snapshot.exists) throw new Refusal('not-found', `That ${thing} isn't there anymore.`);
   return snapshot;
 }
+
+export function ownedBy(uid, collection) {
+  return db.collection(collection).where('userId', '==', uid);
+}
+
+async function writeEach(query, write) {
+  const { docs } = await query.get();
+  await Promise.all(docs.map(({ ref }) => write(ref)));
+  return docs;
+}
+
+/** Resolves to the documents as they were. */
+export function updateAll(query, fields) {
+  return writeEach(query, (ref) => ref.update(fields));
+}
+
+export function deleteAll(query) {
+  return writeEach(query, (ref) => ref.delete());
+}

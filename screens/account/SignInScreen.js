@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 
+import TermsField from '../../components/account/TermsField.js';
 import Banner from '../../components/feedback/Banner.js';
 import { EmailField, PasswordField } from '../../components/forms/credentialFields.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
@@ -29,7 +30,11 @@ const MODES = {
   signUp: {
     title: 'Create account',
     intro: 'All we need is an email and a password. No name, and nothing about your kids.',
-    schema: v.object({ email: emailSchema, password: newPasswordSchema }),
+    schema: v.object({
+      email: emailSchema,
+      password: newPasswordSchema,
+      acceptsTerms: v.literal(true, 'Please accept the terms to create an account.'),
+    }),
     send: signUp,
     links: { signIn: 'I already have an account' },
   },
@@ -60,7 +65,7 @@ export default function SignInScreen({ navigation, route }) {
 
   const { form, submit } = useSchemaForm({
     schema,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: '', password: '', acceptsTerms: false },
     save,
   });
 
@@ -72,7 +77,7 @@ export default function SignInScreen({ navigation, route }) {
   return (
     <Frame
       exit="close"
-      eyebrow="For voting and reporting"
+      eyebrow="To vote, report and save"
       title={title}
       footer={<SubmitButton form={form} submit={submit} title={title} />}
     >
@@ -90,6 +95,7 @@ export default function SignInScreen({ navigation, route }) {
         {mode !== 'reset' && (
           <PasswordField form={form} isNew={mode === 'signUp'} onSubmitEditing={submit} />
         )}
+        {mode === 'signUp' && <TermsField form={form} />}
         <Column>
           {Object.entries(links).map(([other, label]) => (
             <Button key={other} kind="link" title={label} onPress={() => switchTo(other)} />

@@ -17,11 +17,18 @@ const TOOLS = {
   neighborhoods: { screen: 'NeighborhoodList', icon: 'map', title: 'Neighborhoods' },
   sponsors: { screen: 'SponsorList', icon: 'storefront', title: 'Sponsors' },
   season: { screen: 'Season', icon: 'time', title: 'Season' },
+  suspensions: { screen: 'Suspensions', icon: 'ban', title: 'Suspensions' },
   moderators: { screen: 'Moderators', icon: 'shield-checkmark', title: 'Moderators' },
 };
 
 function choresFor(counts) {
   return [
+    counts.flags > 0 && {
+      ...TOOLS.reports,
+      icon: 'flag',
+      tone: 'danger',
+      title: `${counted(counts.flags, 'flag')} to review`,
+    },
     counts.waitingEvents > 0 && {
       ...TOOLS.events,
       title: `${counted(counts.waitingEvents, 'event')} to verify`,

@@ -9,3 +9,4 @@ export { default as NeighborhoodList } from './NeighborhoodListScreen.js';
 export { default as ReportFeed } from './ReportFeedScreen.js';
 export { default as Season } from './SeasonScreen.js';
 export { default as SponsorList } from './SponsorListScreen.js';
+export { default as Suspensions } from './SuspensionsScreen.js';

@@ -18,6 +18,20 @@ export function updateFeed({ key, isSaved }, changes) {
   useFeedStore.setState((feeds) => ({ [key]: { ...feeds[key], isSaved, ...changes } }));
 }
 
+export function dataOf({ key }) {
+  return useFeedStore.getState()[key]?.data;
+}
+
+/** Calls back with the feed's data when the server first confirms it. Returns the way to cancel. */
+export function onceLive({ key }, callback) {
+  const cancel = useFeedStore.subscribe(({ [key]: feed }) => {
+    if (feed?.status !== 'live') return;
+    cancel();
+    callback(feed.data);
+  });
+  return cancel;
+}
+
 export function forgetFeeds(keys) {
   if (keys.length > 0) useFeedStore.setState((feeds) => omit(feeds, keys), true);
 }

@@ -5,12 +5,14 @@ import {
   watchModerators,
   watchOverview,
   watchReportFeed,
+  watchSuspensions,
 } from '../../services/moderation.js';
 
 // None of these is saved on the phone.
 
 export const overviewFeed = { key: 'overview', watch: watchOverview };
 export const moderatorsFeed = { key: 'moderators', watch: watchModerators };
+export const suspensionsFeed = { key: 'suspensions', watch: watchSuspensions };
 export const everyEventFeed = { key: 'everyEvent', watch: watchEveryEvent };
 export const everySponsorFeed = { key: 'everySponsor', watch: watchEverySponsor };
 export const everyNeighborhoodFeed = { key: 'everyNeighborhood', watch: watchEveryNeighborhood };

@@ -1,6 +1,7 @@
 import { watchMySuggestions } from '../../services/listings.js';
 import { watchProfile } from '../../services/profile.js';
-import { watchMyLedgers } from '../../services/reports.js';
+import { watchMyLedgers, watchMyReports } from '../../services/reports.js';
+import { watchMySaves } from '../../services/saves.js';
 import { watchMyVotes } from '../../services/votes.js';
 import { forgetFeeds, useFeedStore } from './feedStore.js';
 
@@ -21,6 +22,8 @@ function personalFeed(name, watch) {
 export const profileFeed = personalFeed('profile', watchProfile);
 export const myVotesFeed = personalFeed('votes', watchMyVotes);
 export const mySuggestionsFeed = personalFeed('suggestions', watchMySuggestions);
+export const myReportsFeed = personalFeed('reports', watchMyReports);
+export const mySavesFeed = personalFeed('saves', watchMySaves);
 export const myLedgersFeed = personalFeed('ledgers', watchMyLedgers);
 
 export function forgetPersonalFeeds(uid) {

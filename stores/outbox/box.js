@@ -3,18 +3,18 @@ import { partition } from 'es-toolkit';
 import { MINUTE } from '../../functions/domain/time.js';
 
 // A box is one user's `{ entries, notices }`, and these are the pure changes to it. An entry is
-// `{ id, kind, payload, neighborhoodName, queuedAt, mayHaveArrived }`, of kind "report" or "vote".
+// `{ id, kind, payload, neighborhoodName, queuedAt, mayHaveArrived }`, of kind report, vote or save.
 
 const REPORT_LIFETIME = 15 * MINUTE;
 
 export const EMPTY_BOX = { entries: [], notices: [] };
 
-/** A newer vote overwrites an older one on the server too. A report that may be there cannot be. */
+/** Votes and saves overwrite on the server too. A report that may be there already stays. */
 function isReplacedBy(newer, entry) {
   return (
     entry.kind === newer.kind &&
     entry.payload.neighborhoodId === newer.payload.neighborhoodId &&
-    (entry.kind === 'vote' || !entry.mayHaveArrived)
+    (entry.kind !== 'report' || !entry.mayHaveArrived)
   );
 }
 

@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { withTimeout } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
 import { requireSignedInAs } from '../../services/auth.js';
 import { sendReport } from '../../services/reports.js';
+import { sendSave } from '../../services/saves.js';
 import { REQUEST_TIMEOUT, sessionEnded } from '../../services/server.js';
 import { castVote } from '../../services/votes.js';
 import { onChanceToConnect, useConnectionStore } from '../connection.js';
+import { useCountyStore } from '../county.js';
 import { showToast } from '../feedback.js';
 import { whileSignedIn } from '../session.js';
 import { EMPTY_BOX } from './box.js';
@@ -17,9 +20,19 @@ export const useOutboxStore = create(() => EMPTY_BOX);
 
 let current = null;
 
-async function sendAs(uid, { id, kind, payload }) {
+const SENDERS = {
+  report: ({ id, payload }) => sendReport({ ...payload, id }),
+  vote: ({ payload }, userId) => castVote({ ...payload, userId }),
+  save: ({ payload }, userId) => sendSave({ ...payload, userId }),
+};
+
+async function sendAs(uid, entry) {
   await requireSignedInAs(uid);
-  await (kind === 'vote' ? castVote({ ...payload, userId: uid }) : sendReport({ ...payload, id }));
+  await SENDERS[entry.kind](entry, uid);
+}
+
+function announceDelivery({ kind, neighborhoodName }) {
+  if (kind !== 'save') showToast(`Your ${kind} for ${neighborhoodName} is in.`);
 }
 
 function openOutbox(uid) {
@@ -29,7 +42,7 @@ function openOutbox(uid) {
     send: (entry) => withTimeout(() => sendAs(uid, entry), REQUEST_TIMEOUT),
     isOffline: () => useConnectionStore.getState().isOffline,
     onChange: (box) => useOutboxStore.setState(box),
-    onLateDelivery: (entry) => showToast(`Your ${entry.kind} for ${entry.neighborhoodName} is in.`),
+    onLateDelivery: announceDelivery,
   });
   current = outbox;
   outbox.flush();
@@ -46,8 +59,19 @@ export function startOutbox() {
   return whileSignedIn(openOutbox);
 }
 
-export async function submitToOutbox(entry) {
-  return current?.submit(entry) ?? { status: 'refused', refusal: sessionEnded() };
+/** Resolves to "sent" or "queued", or throws the server's refusal. */
+export async function sendThroughOutbox(kind, payload) {
+  if (!current) throw sessionEnded();
+  const row = useCountyStore.getState().byId.get(payload.neighborhoodId);
+  const neighborhoodName = row?.neighborhood.name ?? 'a neighborhood';
+  const { status, refusal } = await current.submit({
+    id: randomUUID(),
+    kind,
+    payload,
+    neighborhoodName,
+  });
+  if (refusal) throw refusal;
+  return status;
 }
 
 export async function removeFromOutbox(id) {
