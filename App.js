@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashGuard from './components/feedback/CrashGuard.js';
 import Dialog from './components/feedback/Dialog.js';
 import Toast from './components/feedback/Toast.js';
+import AlertBanner from './components/planning/AlertBanner.js';
 import { PALETTES } from './constants/theme.js';
 import { AdaptersContext } from './contexts/AdaptersContext.js';
 import { PaletteContext } from './contexts/PaletteContext.js';
@@ -31,6 +32,7 @@ function Porchglow({ adapters }) {
       {isOnboarded ? (
         <NavigationContainer linking={linking}>
           <ScreenStack />
+          <AlertBanner />
         </NavigationContainer>
       ) : (
         <WelcomeScreen />

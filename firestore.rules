@@ -47,7 +47,9 @@ service cloud.firestore {
     }
 
     match /{collection}/{id} {
-      allow read: if collection in ['atlas', 'boards', 'listings', 'neighborhoods', 'scores', 'seasons'];
+      allow read: if collection in [
+        'atlas', 'boards', 'listings', 'neighborhoods', 'recaps', 'scores', 'seasons'
+      ];
     }
 
     match /users/{uid} {
@@ -96,16 +98,23 @@ service cloud.firestore {
     }
 
     match /votes/{id} {
+      function areTags(tags) {
+        return tags is list
+          && tags.hasOnly(['tealPumpkins', 'sidewalks', 'wellLit', 'notTooScary', 'easyParking'])
+          && tags.size() == tags.toSet().size();
+      }
+
       function isValidVote(vote) {
         return vote.keys().hasOnly([
             'userId', 'neighborhoodId', 'season',
-            'participation', 'decorations', 'familyFriendly', 'updatedAt'
+            'participation', 'decorations', 'familyFriendly', 'tags', 'updatedAt'
           ])
           && vote.season is int
           && id == vote.userId + '_' + vote.neighborhoodId + '_' + string(vote.season)
           && isRating(vote.participation)
           && isRating(vote.decorations)
           && isRating(vote.familyFriendly)
+          && areTags(vote.get('tags', []))
           && vote.updatedAt == request.time
           && isVotingOpen(vote.season)
           && isActiveNeighborhood(vote.neighborhoodId);

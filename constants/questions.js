@@ -34,3 +34,11 @@ export const QUESTIONS = {
     choices: SUPPLY_LEVELS.map((value) => ({ value, label: SUPPLY_WORDS[value] })),
   },
 };
+
+export const TAG_LABELS = {
+  tealPumpkins: 'Teal pumpkins',
+  sidewalks: 'Sidewalks',
+  wellLit: 'Well lit',
+  notTooScary: 'Not too scary',
+  easyParking: 'Easy parking',
+};

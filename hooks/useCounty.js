@@ -22,3 +22,13 @@ export function useRankedRow(id) {
 export function useNeighborhoodName(id) {
   return useCountyStore(({ byId }) => byId.get(id)?.neighborhood.name ?? 'No longer on the map');
 }
+
+/** Whether what is on screen has stopped being kept fresh. */
+export function useIsCutOff() {
+  return ['offline', 'failed'].includes(useFeedStatus(boardFeed));
+}
+
+/** A badge that can no longer be confirmed must not pass for a current one. */
+export function useRunningLowText() {
+  return useIsCutOff() ? 'Was low' : 'Running low';
+}

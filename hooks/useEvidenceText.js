@@ -1,8 +1,8 @@
 import { useClockStore } from '../stores/clock.js';
-import { usePhaseStore } from '../stores/phase.js';
+import { useIsLive } from '../stores/phase.js';
 import { evidenceText } from '../utils/standingText.js';
 
 export default function useEvidenceText(standing) {
-  const isLive = usePhaseStore(({ phase }) => phase === 'live');
+  const isLive = useIsLive();
   return useClockStore(({ now }) => evidenceText(standing, isLive, now));
 }

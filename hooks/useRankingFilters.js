@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 
+import { TAG_LABELS } from '../constants/questions.js';
 import { bandOf } from '../functions/domain/ranking.js';
+import { VOTE_TAGS } from '../functions/domain/vote.js';
 import { locate, useLocationStore } from '../stores/location.js';
 import { kilometersTo } from '../utils/geography.js';
 import useAction from './useAction.js';
@@ -19,6 +21,11 @@ const FILTERS = [
     label: 'Near me',
     keeps: (row, origin) => kilometersTo(row.neighborhood, origin) <= NEAR_KILOMETERS,
   },
+  ...VOTE_TAGS.map((tag) => ({
+    key: tag,
+    label: TAG_LABELS[tag],
+    keeps: (row) => row.standing.tags.includes(tag),
+  })),
 ];
 
 /** The props of the chips, the `rows` that pass them, and the `origin` while Near me is on. */

@@ -4,18 +4,20 @@ import TabFrame from '../components/frame/TabFrame.js';
 import MapFailureBanner from '../components/map/MapFailureBanner.js';
 import { NO_COVERAGE } from '../components/neighborhood/emptyStates.js';
 import RankedCard from '../components/neighborhood/RankedCard.js';
+import OffSeasonCard from '../components/planning/OffSeasonCard.js';
 import ChipBar, { filteredOut } from '../components/ui/ChipBar.js';
 import { UNDER_HEADER } from '../constants/theme.js';
 import { useRanked } from '../hooks/useCounty.js';
 import useOpenNeighborhood from '../hooks/useOpenNeighborhood.js';
 import useRankingFilters from '../hooks/useRankingFilters.js';
-import { usePhaseStore } from '../stores/phase.js';
+import { useIsOffSeason, usePhaseStore } from '../stores/phase.js';
 import { kilometersTo, milesText } from '../utils/geography.js';
 import { dotted } from '../utils/phrases.js';
 
 export default function RankingsScreen() {
   const openNeighborhood = useOpenNeighborhood();
   const { text } = usePhaseStore();
+  const isOffSeason = useIsOffSeason();
   const { data: ranked, status } = useRanked();
   const { chips, rows, origin } = useRankingFilters(ranked);
 
@@ -30,6 +32,7 @@ export default function RankingsScreen() {
       <ListPage
         feed={{ data: rows, status }}
         empty={ranked?.length ? filteredOut(chips.onChange) : NO_COVERAGE}
+        header={isOffSeason && ranked ? <OffSeasonCard /> : null}
         keyExtractor={(row) => row.neighborhood.id}
         renderItem={({ item }) => (
           <RankedCard

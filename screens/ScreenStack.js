@@ -16,8 +16,10 @@ import SuggestEventScreen from './events/SuggestEventScreen.js';
 import HomeTabs from './HomeTabs.js';
 import * as MODERATOR_SCREENS from './moderator/index.js';
 import NeighborhoodScreen from './NeighborhoodScreen.js';
+import LastHalloweenScreen from './planning/LastHalloweenScreen.js';
+import OurNightScreen from './planning/OurNightScreen.js';
+import SearchScreen from './planning/SearchScreen.js';
 import ReportFormScreen from './ReportFormScreen.js';
-import SearchScreen from './SearchScreen.js';
 import SponsorScreen from './sponsors/SponsorScreen.js';
 import VoteFormScreen from './VoteFormScreen.js';
 
@@ -45,6 +47,8 @@ const SCREENS = {
   EditReport: EditReportScreen,
   DeleteAccount: DeleteAccountScreen,
   Policy: PolicyScreen,
+  OurNight: OurNightScreen,
+  LastHalloween: LastHalloweenScreen,
 };
 
 export default function ScreenStack() {

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import Banner from '../components/feedback/Banner.js';
 import QuestionField from '../components/forms/QuestionField.js';
 import SubmitButton from '../components/forms/SubmitButton.js';
+import TagsField from '../components/forms/TagsField.js';
 import NeighborhoodFormFrame from '../components/neighborhood/NeighborhoodFormFrame.js';
 import Caption from '../components/ui/Caption.js';
 import { VOTE_RATINGS, voteSchema } from '../functions/domain/vote.js';
@@ -14,7 +15,7 @@ import { contribute } from '../stores/outbox/contribute.js';
 import { usePhaseStore } from '../stores/phase.js';
 import { unanswered } from '../utils/unanswered.js';
 
-const BLANK_VOTE = unanswered(VOTE_RATINGS);
+const BLANK_VOTE = { ...unanswered(VOTE_RATINGS), tags: [] };
 
 export default function VoteFormScreen({ route }) {
   const { season, text } = usePhaseStore();
@@ -52,6 +53,7 @@ export default function VoteFormScreen({ route }) {
       {VOTE_RATINGS.map((name) => (
         <QuestionField key={name} form={form} name={name} />
       ))}
+      <TagsField form={form} />
     </NeighborhoodFormFrame>
   );
 }

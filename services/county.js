@@ -8,10 +8,11 @@ export function watchBoard(observer) {
 }
 
 function toDetail(score) {
-  if (!score) return { summary: EMPTY_SUMMARY, latestReports: [], updatedAt: 0 };
+  if (!score) return { summary: EMPTY_SUMMARY, latestReports: [], quarters: [], updatedAt: 0 };
   return {
     summary: JSON.parse(score.summary),
     latestReports: JSON.parse(score.latestReports),
+    quarters: JSON.parse(score.quarters),
     updatedAt: score.updatedAt,
   };
 }

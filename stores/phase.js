@@ -18,6 +18,10 @@ const withText = ({ season, phase }) => ({ season, phase, text: phaseText(season
 
 export const usePhaseStore = create(() => withText(currentPhase()));
 
+export const useIsLive = () => usePhaseStore(({ phase }) => phase === 'live');
+export const useIsOffSeason = () =>
+  usePhaseStore(({ phase }) => phase === 'before' || phase === 'over');
+
 export function startPhase() {
   let timer;
 

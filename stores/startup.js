@@ -6,6 +6,7 @@ import { startCounty } from './county.js';
 import { openFeed, retryFeeds } from './feeds/feedStore.js';
 import { mySavesFeed } from './feeds/personalFeeds.js';
 import { boardFeed, listingsFeed } from './feeds/publicFeeds.js';
+import { keepRecapsCurrent } from './feeds/recaps.js';
 import { discardSnapshot, keepSnapshotSaved, restoreSnapshot } from './feeds/snapshot.js';
 import { checkLocationPermission } from './location.js';
 import { restoreOnboarding } from './onboarding.js';
@@ -46,6 +47,7 @@ export function startStores({ pushGateway }) {
     startPhase(),
     startCounty(),
     keepSnapshotSaved(),
+    keepRecapsCurrent(),
     openFeed(boardFeed),
     openFeed(listingsFeed),
     startSession(),

@@ -23,10 +23,6 @@ export function widened({ west, south, east, north }) {
   return { west: west - margin, south: south - margin, east: east + margin, north: north + margin };
 }
 
-export function centerOf({ west, south, east, north }) {
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
-}
-
 export function boundsContain({ west, south, east, north }, { lat, lng }) {
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }

@@ -2,8 +2,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { partsOf, squareMetersOf } from '../../functions/domain/outline.js';
-import { centerOf } from '../../utils/geography.js';
+import { centerOf, partsOf, squareMetersOf } from '../../functions/domain/outline.js';
 import { googleMapStyle } from './googleMapStyle.js';
 
 const CENTERED = { x: 0.5, y: 0.5 };

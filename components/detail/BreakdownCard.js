@@ -5,7 +5,7 @@ import { CROWD_LEVELS } from '../../functions/domain/report.js';
 import { breakdownAt } from '../../functions/domain/standing.js';
 import useHasLargeText from '../../hooks/useHasLargeText.js';
 import { useClockStore } from '../../stores/clock.js';
-import { usePhaseStore } from '../../stores/phase.js';
+import { useIsLive } from '../../stores/phase.js';
 import Card from '../ui/Card.js';
 import { Row } from '../ui/layout.js';
 import Meter from '../ui/Meter.js';
@@ -33,7 +33,7 @@ function Bar({ label, share, text, speech }) {
 }
 
 export default function BreakdownCard({ summary }) {
-  const isLive = usePhaseStore(({ phase }) => phase === 'live');
+  const isLive = useIsLive();
   const { now } = useClockStore();
   return (
     <Card>

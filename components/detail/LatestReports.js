@@ -1,13 +1,13 @@
 import useReportMenu from '../../hooks/useReportMenu.js';
 import { useBlockStore } from '../../stores/blocks.js';
-import { usePhaseStore } from '../../stores/phase.js';
+import { useIsLive } from '../../stores/phase.js';
 import ReportCard from '../neighborhood/ReportCard.js';
 import Caption from '../ui/Caption.js';
 import MenuRow from '../ui/MenuRow.js';
 import Section from '../ui/Section.js';
 
 export default function LatestReports({ reports }) {
-  const isLive = usePhaseStore(({ phase }) => phase === 'live');
+  const isLive = useIsLive();
   const blocked = useBlockStore(({ reporters }) => reporters);
   const openMenu = useReportMenu();
   const shown = reports.filter(({ reporter }) => !blocked.includes(reporter));

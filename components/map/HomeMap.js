@@ -3,15 +3,16 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE, UNDER_HEADER_CORNERS } from '../../constants/theme.js';
+import { centerOf } from '../../functions/domain/outline.js';
 import useAction from '../../hooks/useAction.js';
 import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
+import useSignedInNavigate from '../../hooks/useSignedInNavigate.js';
 import useTabClearance from '../../hooks/useTabClearance.js';
 import useTileWatch from '../../hooks/useTileWatch.js';
 import { useCountyStore } from '../../stores/county.js';
 import { locate, useLocationStore } from '../../stores/location.js';
 import { useMapViewStore } from '../../stores/mapView.js';
 import {
-  centerOf,
   coverageAt,
   KNOXVILLE_BOUNDS,
   neighborhoodAt,
@@ -33,6 +34,7 @@ export default function HomeMap() {
   const canvas = useRef(null);
   const clearance = useTabClearance();
   const openNeighborhood = useOpenNeighborhood();
+  const navigateSignedIn = useSignedInNavigate();
   const handleTilesLoaded = useTileWatch();
   const neighborhoods = useCountyStore((county) => county.neighborhoods);
   const mayLocate = useLocationStore((location) => location.isAllowed);
@@ -93,6 +95,12 @@ export default function HomeMap() {
           />
         )}
         <View style={styles.middle}>
+          <RoundButton
+            kind="card"
+            icon="star-outline"
+            label="Our night"
+            onPress={() => navigateSignedIn('OurNight')}
+          />
           {mayLocate && (
             <RoundButton
               kind="card"
@@ -113,6 +121,7 @@ const styles = StyleSheet.create({
   overlay: { flex: 1, gap: SPACE.sm, padding: SPACE.lg, pointerEvents: 'box-none' },
   middle: {
     flex: 1,
+    gap: SPACE.sm,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',

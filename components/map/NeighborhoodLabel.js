@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
+import { useRunningLowText } from '../../hooks/useCounty.js';
 import { spoken } from '../../utils/phrases.js';
 import { scoreText } from '../../utils/standingText.js';
 import Pill from '../ui/Pill.js';
@@ -19,14 +20,15 @@ function NeighborhoodLabel({
   onChoose,
 }) {
   const { map } = useAdapters();
-  const label = spoken(name, scoreText(score), runningLow && 'Running low');
+  const lowText = useRunningLowText();
+  const label = spoken(name, scoreText(score), runningLow && lowText);
   const scoreLook = runningLow && !spellsOutLow ? ALARM : { kind: 'page' };
   return (
     <map.Pin point={centroid} label={label} onPress={() => onChoose(id)}>
       <View collapsable={false} style={[styles.label, { width, height }]}>
         {score !== null && <Pill isFixed text={score} {...scoreLook} />}
         {showsName && <Pill isFixed kind="page" text={name} />}
-        {spellsOutLow && <Pill isFixed text="Running low" {...ALARM} />}
+        {spellsOutLow && <Pill isFixed text={lowText} {...ALARM} />}
       </View>
     </map.Pin>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useRunningLowText } from '../../hooks/useCounty.js';
 import useEvidenceText from '../../hooks/useEvidenceText.js';
 import { dotted, spoken } from '../../utils/phrases.js';
 import { CONFIDENCE_TEXT, scoreText } from '../../utils/standingText.js';
@@ -12,13 +13,14 @@ import StandingPills from './StandingPills.js';
 
 /** `onChoose` gets the neighborhood's id. Keep it stable, and only changed rows are drawn again. */
 function RankedCard({ row: { neighborhood, standing, rank }, distance, onChoose }) {
+  const lowText = useRunningLowText();
   const facts = [CONFIDENCE_TEXT[standing.confidence], useEvidenceText(standing), distance];
   const label = spoken(
     neighborhood.name,
     rank && `number ${rank}`,
     scoreText(standing.score),
     ...facts,
-    standing.runningLow && 'Running low',
+    standing.runningLow && lowText,
     standing.familyFriendly && 'Family-friendly',
   );
   return (

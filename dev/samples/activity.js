@@ -4,7 +4,7 @@ import { clamp, range } from 'es-toolkit';
 
 import { CROWD_LEVELS, REPORT_RATINGS } from '../../functions/domain/report.js';
 import { HOUR, MINUTE } from '../../functions/domain/time.js';
-import { VOTE_RATINGS } from '../../functions/domain/vote.js';
+import { VOTE_RATINGS, VOTE_TAGS } from '../../functions/domain/vote.js';
 
 // Handed out in turn, so that any list of neighborhoods shows every band and badge.
 const CHARACTERS = [
@@ -58,6 +58,7 @@ function sampleAnswers(place, season, ratings, random) {
 export function sampleVotes(place, season, random) {
   return range(place.votes).map(() => ({
     ...sampleAnswers(place, season, VOTE_RATINGS, random),
+    tags: VOTE_TAGS.filter((_tag, index) => random() < ((place.votes + index) % 3) * 0.3),
     updatedAt: new Date(season.votingOpensAt),
   }));
 }

@@ -3,9 +3,10 @@ import { sample } from 'es-toolkit';
 
 import { publishAtlas } from '../../functions/atlas/atlas.js';
 import { rebuildBoard } from '../../functions/board/board.js';
-import { phaseAt } from '../../functions/domain/season.js';
+import { defaultSeason, phaseAt } from '../../functions/domain/season.js';
 import { HOUR } from '../../functions/domain/time.js';
 import { publishListings } from '../../functions/listings/listings.js';
+import { reviseRecaps } from '../../functions/recaps/recaps.js';
 import { db } from '../../functions/runtime/firestore.js';
 import { refreshScore } from '../../functions/scores/refreshScore.js';
 import { readCurrentSeason } from '../../functions/seasons/seasons.js';
@@ -58,7 +59,10 @@ export async function createSampleWorld(neighborhoods) {
     /** Replaces the samples with the phase's own. What people have entered stays. */
     async enterPhase(phase) {
       await Promise.all(['votes', 'reports'].map(clearSamples));
-      await stageSeason(places, seasonInPhase(phase), randomLcg(0.1031));
+      const season = seasonInPhase(phase);
+      await stageSeason(places, defaultSeason(season.year - 1), randomLcg(0.5));
+      await stageSeason(places, season, randomLcg(0.1031));
+      await reviseRecaps([season.year - 1, season.year]);
       await rebuildBoard();
     },
 

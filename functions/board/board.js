@@ -6,10 +6,12 @@ import { packRow, ROW_SEPARATOR } from '../domain/boardRow.js';
 import { nextTurnAfter, pickSeason } from '../domain/season.js';
 import { RECENT_SPAN } from '../domain/summary.js';
 import { MINUTE, SECOND } from '../domain/time.js';
+import { recapsVersionFor } from '../recaps/recaps.js';
 import { readBundleIndex } from '../runtime/bundle.js';
 import { db } from '../runtime/firestore.js';
 import { ignoreLostRace, retryLostRaces, writeIfUnchanged } from '../runtime/optimistic.js';
 import { ageScores } from '../scores/ageScores.js';
+import { releaseHeldBackScores } from '../scores/refreshScore.js';
 import { readRecentSeasons, seasonDocument, seasonRef } from '../seasons/seasons.js';
 
 // The board is the one document that every open phone listens to: the season, the atlas's version
@@ -44,11 +46,13 @@ async function publishEverything(draft) {
   if (!seasons.includes(season)) {
     await seasonRef(season.year).create(seasonDocument(season)).catch(ignoreLostRace);
   }
+  const lastFinished = now >= season.liveEndsAt ? season.year : season.year - 1;
+  const recapsVersion = await recapsVersionFor(lastFinished);
   const scores = await scoresOf(season).get();
   const rows = packRows(atlas.ids, await ageScores(scores.docs, season, now), season);
   await publish(
     draft,
-    { season, atlasVersion: atlas.version, rows },
+    { season, atlasVersion: atlas.version, recapsVersion, rows },
     {
       ids: atlas.ids,
       readAt: scores.readTime.toMillis(),
@@ -92,6 +96,7 @@ export function tickBoard() {
     const draft = await readDraft();
     const now = Date.now();
     if (isOutdated(draft, now) || areReportsAging(draft.get('board.season'), now)) {
+      await releaseHeldBackScores();
       await publishEverything(draft);
     } else {
       await publishChanges(draft);

@@ -1,3 +1,5 @@
+import { boundsOf, centerOf, outlineContains } from './outline.js';
+
 export const COUNTY_NAME = 'Knox';
 
 export const KNOXVILLE_CENTER = { lat: 35.9606, lng: -83.9207 };
@@ -15,3 +17,7 @@ export const COUNTY_OUTLINE = {
     [-84.092, 36.074], [-83.941, 36.186],
   ]],
 };
+
+export function isOutsideCounty(outline) {
+  return !outlineContains(COUNTY_OUTLINE, centerOf(boundsOf(outline)));
+}

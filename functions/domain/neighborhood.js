@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 
 import { cleanOutline, LONGEST_NAME, tidyName } from './geojson.js';
-import { COUNTY_OUTLINE } from './knoxCounty.js';
-import { innerPointOf, outlineContains } from './outline.js';
+import { isOutsideCounty } from './knoxCounty.js';
 import { Refusal } from './Refusal.js';
 import { exactly, neighborhoodIdSchema, yesOrNoSchema } from './schemas.js';
 
@@ -29,10 +28,6 @@ export const neighborhoodBatchSchema = exactly({
   ),
   allowsOutsideCounty: v.nullish(yesOrNoSchema, false),
 });
-
-export function isOutsideCounty(outline) {
-  return !outlineContains(COUNTY_OUTLINE, innerPointOf(outline));
-}
 
 /** The neighborhood's clean outline. A refusal says which neighborhood it is about. */
 export function checkedOutlineOf({ name, polygon }, allowsOutsideCounty) {

@@ -22,6 +22,10 @@ export function boundsOf(outline) {
   return { west, south, east, north };
 }
 
+export function centerOf({ west, south, east, north }) {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
 export function squareMetersOf(outline) {
   return area(outline);
 }

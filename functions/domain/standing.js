@@ -2,7 +2,7 @@ import { ratingToScore } from './ratings.js';
 import { REPORT_RATINGS } from './report.js';
 import { EMPTY_SUMMARY, RECENT_SPAN, recentMarks, weightAtAge } from './summary.js';
 import { HOUR, MINUTE } from './time.js';
-import { VOTE_RATINGS } from './vote.js';
+import { VOTE_RATINGS, VOTE_TAGS } from './vote.js';
 
 export const CONFIDENCE_LEVELS = ['none', 'low', 'medium', 'high'];
 export const SUPPLY_SPAN = 30 * MINUTE;
@@ -32,6 +32,7 @@ export function standingAt(summary, now, isLive) {
     lastReportAt: reports?.lastAt ?? null,
     voteCount: votes.count,
     itemCount,
+    tags: VOTE_TAGS.filter((tag) => votes[tag] >= 2 && votes[tag] * 3 >= votes.count),
   };
 }
 
@@ -74,10 +75,14 @@ function confidenceOf(itemCount, freshestAge, isLive) {
   return itemCount >= 10 && freshestAge < FRESH_SPAN ? 'high' : 'medium';
 }
 
+/** `low` answers, out `of` all that are recent. */
+export function isRunningLow({ low, of }, hasTwoReporters) {
+  return hasTwoReporters || low > of / 2;
+}
+
 function findLowBasis(marks, secondLowAge) {
-  const low = marks.filter((mark) => mark.isLow).length;
-  const isRunningLow = secondLowAge <= SUPPLY_SPAN || low > marks.length / 2;
-  return isRunningLow ? { low, of: marks.length } : null;
+  const basis = { low: marks.filter((mark) => mark.isLow).length, of: marks.length };
+  return isRunningLow(basis, secondLowAge <= SUPPLY_SPAN) ? basis : null;
 }
 
 function isFamilyFriendly(votes, marks) {

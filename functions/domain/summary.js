@@ -35,6 +35,7 @@ export function totalVotes(votes) {
     votes.map((vote) => ({
       count: 1,
       ...Object.fromEntries(VOTE_RATINGS.map((name) => [name, vote[name]])),
+      ...Object.fromEntries((vote.tags ?? []).map((tag) => [tag, 1])),
     })),
   );
 }

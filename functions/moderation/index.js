@@ -11,7 +11,7 @@ import {
 } from '../domain/schemas.js';
 import { moderatorCallable } from '../runtime/callable.js';
 import { fieldsOf, readOrRefuse } from '../runtime/firestore.js';
-import { rescoreNow } from '../scores/rescore.js';
+import { rescore } from '../scores/rescore.js';
 import { clearFlags } from './flags.js';
 import { moderatorAction } from './moderatorAction.js';
 import { readOverview } from './overview.js';
@@ -49,7 +49,7 @@ export const listReports = moderatorCallable(
 export const setReportHidden = moderatorAction(switchSchema, async ({ id, isOn }) => {
   const report = await readOrRefuse('report', id);
   await report.ref.update({ hidden: isOn });
-  await Promise.all([rescoreNow({ reports: [fieldsOf(report)] }), clearFlags(id)]);
+  await Promise.all([rescore({ reports: [fieldsOf(report)] }, { isUrgent: true }), clearFlags(id)]);
   return { action: `${isOn ? 'hide' : 'show'} report`, subjectIds: [id] };
 });
 

@@ -12,5 +12,5 @@ export const rescoreOnVote = onDocumentWritten({ document: 'votes/{id}', retry: 
 
 export const rescoreOnReport = onDocumentWritten(
   { document: 'reports/{id}', retry: true, ...WARM },
-  (event) => rescore({ reports: versionsIn(event) }),
+  (event) => rescore({ reports: versionsIn(event) }, { mayWait: !event.data.before.exists }),
 );

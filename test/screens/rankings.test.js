@@ -51,6 +51,7 @@ test('a lagging board never takes back the score that detail has shown', async (
   server.set(`scores/${lagging.season.year}_Cedar`, {
     summary: JSON.stringify(summarize(totalVotes([ballot(5)]), [])),
     latestReports: '[]',
+    quarters: '[]',
     updatedAt: lagging.readAt + 1,
   });
   await tap(/^Cedar/);

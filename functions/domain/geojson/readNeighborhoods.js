@@ -1,7 +1,6 @@
 import { attempt } from 'es-toolkit';
 
-import { COUNTY_OUTLINE } from '../knoxCounty.js';
-import { boundsOf, outlineContains } from '../outline.js';
+import { isOutsideCounty } from '../knoxCounty.js';
 import { cleanOutline } from './cleanOutline.js';
 import { PROJECTED, SWAPPED } from './coordinates.js';
 import { parseFeatures } from './features.js';
@@ -22,8 +21,13 @@ export function readNeighborhoods(text) {
     if (refusal) {
       skipped.push({ index, name, reason: refusal.message });
     } else {
-      const isOutsideCounty = !outlineContains(COUNTY_OUTLINE, middleOf(polygon));
-      neighborhoods.push({ index, name, polygon, isOutsideCounty, properties });
+      neighborhoods.push({
+        index,
+        name,
+        polygon,
+        isOutsideCounty: isOutsideCounty(polygon),
+        properties,
+      });
     }
   }
 
@@ -40,9 +44,4 @@ function refusedFile(message) {
 
 function problemOf({ index, name, reason }) {
   return { index, name, message: `"${name}" was skipped. ${reason}` };
-}
-
-function middleOf(outline) {
-  const { west, south, east, north } = boundsOf(outline);
-  return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }

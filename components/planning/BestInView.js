@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { useIsCutOff } from '../../hooks/useCounty.js';
+import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
+import { useClockStore } from '../../stores/clock.js';
+import { useIsLive } from '../../stores/phase.js';
+import { counted } from '../../utils/phrases.js';
+import { bestInView } from '../../utils/suggestions.js';
+import { agoText } from '../../utils/timeText.js';
+import MenuRow from '../ui/MenuRow.js';
+import Highlight from './Highlight.js';
+
+function reasonFor({ itemCount, voteCount, lastReportAt }, isLive, now) {
+  const recentCount = itemCount - voteCount;
+  const votes = counted(voteCount, 'vote');
+  if (!isLive) return `${votes} so far this season`;
+  if (recentCount > 0)
+    return `${counted(recentCount, 'recent report')} · ${agoText(lastReportAt, now)}`;
+  return lastReportAt ? `Last report ${agoText(lastReportAt, now)}` : `${votes} · no reports yet`;
+}
+
+export default function BestInView({ ranked, bounds }) {
+  const openNeighborhood = useOpenNeighborhood();
+  const isLive = useIsLive();
+  const when = useIsCutOff() ? 'when last seen' : 'right now';
+  const best = useMemo(() => bestInView(ranked, bounds), [ranked, bounds]);
+  const reason = useClockStore(({ now }) => best && reasonFor(best.standing, isLive, now));
+
+  if (!best) {
+    const detail = `Move the map, or be the one to ${isLive ? 'report' : 'vote'}.`;
+    return <MenuRow icon="telescope" title="Nothing to recommend here" detail={detail} />;
+  }
+  return (
+    <Highlight
+      kicker={`Best in view ${isLive ? when : 'by votes'}`}
+      name={best.neighborhood.name}
+      score={best.standing.score}
+      reason={reason}
+      onPress={() => openNeighborhood(best.neighborhood.id)}
+    />
+  );
+}

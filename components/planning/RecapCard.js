@@ -1,0 +1,31 @@
+import { counted, spoken } from '../../utils/phrases.js';
+import { clockText } from '../../utils/timeText.js';
+import Caption from '../ui/Caption.js';
+import Card from '../ui/Card.js';
+import IconDisc from '../ui/IconDisc.js';
+import { Column } from '../ui/layout.js';
+import Type from '../ui/Type.js';
+
+/** A past night in words and with no score tile, so that it cannot pass for the current score. */
+export default function RecapCard({
+  title,
+  recap: { score, count, busiestAt, firstLowAt },
+  onPress,
+}) {
+  const facts = [
+    `Rated ${score} out of 100, on ${counted(count, 'report')}`,
+    `Busiest around ${clockText(busiestAt)}`,
+    firstLowAt ? `First ran low at ${clockText(firstLowAt)}` : 'Never ran low',
+  ];
+  return (
+    <Card isRow {...(onPress && { onPress, label: spoken(title, ...facts) })}>
+      <IconDisc icon="moon" size={44} />
+      <Column fills>
+        <Type kind="heading">{title}</Type>
+        {facts.map((fact) => (
+          <Caption key={fact}>{fact}</Caption>
+        ))}
+      </Column>
+    </Card>
+  );
+}
