@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { openDialog } from '../stores/feedback.js';
-import { messageOf } from '../utils/messageOf.js';
+import { messageOf } from '../utils/text/messageOf.js';
 
 /** `[run, isRunning]` for a button that does something slow. A failure opens the dialog. */
 export default function useAction(action) {

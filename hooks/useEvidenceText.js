@@ -1,6 +1,6 @@
 import { useClockStore } from '../stores/clock.js';
 import { useIsLive } from '../stores/phase.js';
-import { evidenceText } from '../utils/standingText.js';
+import { evidenceText } from '../utils/text/standingText.js';
 
 export default function useEvidenceText(standing) {
   const isLive = useIsLive();

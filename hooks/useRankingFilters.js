@@ -4,7 +4,7 @@ import { TAG_LABELS } from '../constants/questions.js';
 import { bandOf } from '../functions/domain/ranking.js';
 import { VOTE_TAGS } from '../functions/domain/vote.js';
 import { locate, useLocationStore } from '../stores/location.js';
-import { kilometersTo } from '../utils/geography.js';
+import { kilometersTo } from '../utils/map/geography.js';
 import useAction from './useAction.js';
 
 const NEAR_KILOMETERS = 5;

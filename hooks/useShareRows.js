@@ -1,7 +1,7 @@
 import { useAdapters } from '../contexts/AdaptersContext.js';
 import { clockNow } from '../stores/clock.js';
 import { useFeedStore } from '../stores/feeds/feedStore.js';
-import { shareTextOf } from '../utils/shareText.js';
+import { shareTextOf } from '../utils/text/shareText.js';
 import useAction from './useAction.js';
 
 /** Returns the function that shares ranked rows as text. */

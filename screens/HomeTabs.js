@@ -5,7 +5,7 @@ import { useAdapters } from '../contexts/AdaptersContext.js';
 import EventsScreen from './events/EventsScreen.js';
 import MapScreen from './MapScreen.js';
 import RankingsScreen from './RankingsScreen.js';
-import SponsorsScreen from './SponsorsScreen.js';
+import SponsorsScreen from './sponsors/SponsorsScreen.js';
 
 const Tabs = createBottomTabNavigator();
 

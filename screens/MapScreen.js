@@ -8,7 +8,7 @@ import useFeedStatus from '../hooks/useFeedStatus.js';
 import { boardFeed } from '../stores/feeds/publicFeeds.js';
 import { useMapViewStore } from '../stores/mapView.js';
 import { usePhaseStore } from '../stores/phase.js';
-import { dotted } from '../utils/phrases.js';
+import { dotted } from '../utils/text/phrases.js';
 
 export default function MapScreen({ navigation }) {
   const { map } = useAdapters();

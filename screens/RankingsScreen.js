@@ -11,8 +11,8 @@ import { useRanked } from '../hooks/useCounty.js';
 import useOpenNeighborhood from '../hooks/useOpenNeighborhood.js';
 import useRankingFilters from '../hooks/useRankingFilters.js';
 import { useIsOffSeason, usePhaseStore } from '../stores/phase.js';
-import { kilometersTo, milesText } from '../utils/geography.js';
-import { dotted } from '../utils/phrases.js';
+import { kilometersTo, milesText } from '../utils/map/geography.js';
+import { dotted } from '../utils/text/phrases.js';
 
 export default function RankingsScreen() {
   const openNeighborhood = useOpenNeighborhood();

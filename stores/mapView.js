@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import { create } from 'zustand';
 
 import { KNOXVILLE_CENTER } from '../functions/domain/knoxCounty.js';
-import { kilometersBetween, neighborhoodAt, surroundingsOf } from '../utils/geography.js';
+import { kilometersBetween, neighborhoodAt, surroundingsOf } from '../utils/map/geography.js';
 import { useCountyStore } from './county.js';
 
 /** What other screens need to know about the home map. `center` is null until it has been shown. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { nextTurnAfter, phaseAt, pickSeason } from '../functions/domain/season.js';
 import { MINUTE } from '../functions/domain/time.js';
-import { phaseText } from '../utils/phaseText.js';
+import { phaseText } from '../utils/text/phaseText.js';
 import { clockNow, tickClock, useClockStore } from './clock.js';
 import { useFeedStore } from './feeds/feedStore.js';
 

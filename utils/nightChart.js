@@ -2,8 +2,8 @@ import { maxBy, range } from 'es-toolkit';
 
 import { QUARTER_HOUR } from '../functions/domain/night.js';
 import { CROWD_LEVELS } from '../functions/domain/report.js';
-import { counted } from './phrases.js';
-import { clockText } from './timeText.js';
+import { counted } from './text/phrases.js';
+import { clockText } from './text/timeText.js';
 
 const FEWEST_COLUMNS = 16;
 const MOST_COLUMNS = 96;

@@ -2,7 +2,7 @@ import { maxBy, orderBy } from 'es-toolkit';
 
 import { centerOf } from '../functions/domain/outline.js';
 import { bandOf } from '../functions/domain/ranking.js';
-import { boundsAround, boundsContain, kilometersBetween } from './geography.js';
+import { boundsAround, boundsContain, kilometersBetween } from './map/geography.js';
 
 const MIDDLING_SCORE = 50;
 const ITEMS_FOR_HALF_TRUST = 3;

@@ -1,5 +1,5 @@
 import { unblockEveryone, useBlockStore } from '../../stores/blocks.js';
-import { counted } from '../../utils/phrases.js';
+import { counted } from '../../utils/text/phrases.js';
 import Button from '../ui/Button.js';
 import MenuRow from '../ui/MenuRow.js';
 

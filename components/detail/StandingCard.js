@@ -1,7 +1,7 @@
 import { useClockStore } from '../../stores/clock.js';
-import { counted, dotted } from '../../utils/phrases.js';
-import { CONFIDENCE_TEXT } from '../../utils/standingText.js';
-import { agoText } from '../../utils/timeText.js';
+import { counted, dotted } from '../../utils/text/phrases.js';
+import { CONFIDENCE_TEXT } from '../../utils/text/standingText.js';
+import { agoText } from '../../utils/text/timeText.js';
 import ScoreTile from '../neighborhood/ScoreTile.js';
 import StandingPills from '../neighborhood/StandingPills.js';
 import Card from '../ui/Card.js';

@@ -1,5 +1,5 @@
-import { eventTimeText } from '../../utils/eventText.js';
-import { spoken } from '../../utils/phrases.js';
+import { eventTimeText } from '../../utils/text/eventText.js';
+import { spoken } from '../../utils/text/phrases.js';
 import Card from '../ui/Card.js';
 import Section from '../ui/Section.js';
 import EventFacts from './EventFacts.js';

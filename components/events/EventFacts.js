@@ -1,5 +1,5 @@
 import { useClockStore } from '../../stores/clock.js';
-import { eventTimeText } from '../../utils/eventText.js';
+import { eventTimeText } from '../../utils/text/eventText.js';
 import Caption from '../ui/Caption.js';
 import { Column, Row } from '../ui/layout.js';
 import Pill from '../ui/Pill.js';

@@ -1,7 +1,7 @@
 import { useIsCutOff } from '../../hooks/useCounty.js';
 import { clockNow } from '../../stores/clock.js';
 import { useFeedStore } from '../../stores/feeds/feedStore.js';
-import { momentText } from '../../utils/timeText.js';
+import { momentText } from '../../utils/text/timeText.js';
 import Banner from './Banner.js';
 import { RETRY } from './FeedState.js';
 

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import usePalette from '../../hooks/usePalette.js';
-import { clockText, dayText } from '../../utils/timeText.js';
+import { clockText, dayText } from '../../utils/text/timeText.js';
 import Button from '../ui/Button.js';
 import { Row } from '../ui/layout.js';
 import Field from './Field.js';

@@ -5,7 +5,7 @@ import { QUESTIONS } from '../../constants/questions.js';
 import { RADIUS, SPACE } from '../../constants/theme.js';
 import useHasLargeText from '../../hooks/useHasLargeText.js';
 import usePalette from '../../hooks/usePalette.js';
-import { spoken } from '../../utils/phrases.js';
+import { spoken } from '../../utils/text/phrases.js';
 import Touchable from '../ui/Touchable.js';
 import Type from '../ui/Type.js';
 import Field from './Field.js';

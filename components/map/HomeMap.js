@@ -17,7 +17,7 @@ import {
   KNOXVILLE_BOUNDS,
   neighborhoodAt,
   surroundingsOf,
-} from '../../utils/geography.js';
+} from '../../utils/map/geography.js';
 import Banner from '../feedback/Banner.js';
 import StatusBanners from '../frame/StatusBanners.js';
 import RoundButton from '../ui/RoundButton.js';

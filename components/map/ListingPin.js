@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { openDialog } from '../../stores/feedback.js';
-import { boundsAround, joinBounds, widened } from '../../utils/geography.js';
+import { boundsAround, joinBounds, widened } from '../../utils/map/geography.js';
 import Pill from '../ui/Pill.js';
 
 const VENUE_DEGREES = 0.0005;

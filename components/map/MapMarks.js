@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import { useEvents, useSponsors } from '../../hooks/useListings.js';
 import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
 import { useCountyStore } from '../../stores/county.js';
-import { indexPins, placeMarks } from '../../utils/mapPins.js';
+import { indexPins } from '../../utils/map/pins.js';
+import { placeMarks } from '../../utils/map/placeMarks.js';
 import ListingPin from './ListingPin.js';
 import NeighborhoodLabel from './NeighborhoodLabel.js';
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme.js';
 import usePalette from '../../hooks/usePalette.js';
-import { widened } from '../../utils/geography.js';
+import { widened } from '../../utils/map/geography.js';
 import AreaMap from './AreaMap.js';
 
 /** A still map of `bounds`, for inside a page that scrolls. */

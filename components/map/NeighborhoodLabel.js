@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { useRunningLowText } from '../../hooks/useCounty.js';
-import { spoken } from '../../utils/phrases.js';
-import { scoreText } from '../../utils/standingText.js';
+import { spoken } from '../../utils/text/phrases.js';
+import { scoreText } from '../../utils/text/standingText.js';
 import Pill from '../ui/Pill.js';
 
 const ALARM = { kind: 'alarm', icon: 'alert-circle' };

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { aroundMapCenter } from '../../stores/mapView.js';
-import { surroundingsOf } from '../../utils/geography.js';
+import { surroundingsOf } from '../../utils/map/geography.js';
 import Button from '../ui/Button.js';
 import MapEditorFrame from './MapEditorFrame.js';
 import PlacePin from './PlacePin.js';

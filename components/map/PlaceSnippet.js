@@ -1,4 +1,4 @@
-import { boundsAround } from '../../utils/geography.js';
+import { boundsAround } from '../../utils/map/geography.js';
 import MapSnippet from './MapSnippet.js';
 import PlacePin from './PlacePin.js';
 

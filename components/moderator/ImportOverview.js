@@ -2,8 +2,8 @@ import { countBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { boundsOf } from '../../functions/domain/outline.js';
-import { joinBounds } from '../../utils/geography.js';
-import { dotted } from '../../utils/phrases.js';
+import { joinBounds } from '../../utils/map/geography.js';
+import { dotted } from '../../utils/text/phrases.js';
 import Field from '../forms/Field.js';
 import HighlightShape from '../map/HighlightShape.js';
 import MapSnippet from '../map/MapSnippet.js';

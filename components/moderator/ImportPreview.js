@@ -6,7 +6,7 @@ import useLeaveGuard from '../../hooks/useLeaveGuard.js';
 import { saveNeighborhoods } from '../../services/moderation.js';
 import { showToast } from '../../stores/feedback.js';
 import { neighborhoodToSave, planImport } from '../../utils/importPlan.js';
-import { counted } from '../../utils/phrases.js';
+import { counted } from '../../utils/text/phrases.js';
 import Frame from '../frame/Frame.js';
 import { ListPage } from '../frame/Page.js';
 import Button from '../ui/Button.js';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { useRunningLowText } from '../../hooks/useCounty.js';
 import useEvidenceText from '../../hooks/useEvidenceText.js';
-import { dotted, spoken } from '../../utils/phrases.js';
-import { CONFIDENCE_TEXT, scoreText } from '../../utils/standingText.js';
+import { dotted, spoken } from '../../utils/text/phrases.js';
+import { CONFIDENCE_TEXT, scoreText } from '../../utils/text/standingText.js';
 import Card from '../ui/Card.js';
 import { Column } from '../ui/layout.js';
 import Type from '../ui/Type.js';
@@ -12,7 +12,7 @@ import ScoreTile from './ScoreTile.js';
 import StandingPills from './StandingPills.js';
 
 /** `onChoose` gets the neighborhood's id. Keep it stable, and only changed rows are drawn again. */
-function RankedCard({ row: { neighborhood, standing, rank }, distance, onChoose }) {
+function RankedCard({ row: { neighborhood, standing, rank }, distance, onChoose, style }) {
   const lowText = useRunningLowText();
   const facts = [CONFIDENCE_TEXT[standing.confidence], useEvidenceText(standing), distance];
   const label = spoken(
@@ -24,7 +24,7 @@ function RankedCard({ row: { neighborhood, standing, rank }, distance, onChoose 
     standing.familyFriendly && 'Family-friendly',
   );
   return (
-    <Card isRow label={label} onPress={() => onChoose(neighborhood.id)}>
+    <Card isRow style={style} label={label} onPress={() => onChoose(neighborhood.id)}>
       <Type kind="heading" tone="muted" maxFontSizeMultiplier={1.3} style={styles.rank}>
         {rank ?? '–'}
       </Type>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useRunningLowText } from '../../hooks/useCounty.js';
-import { lowBasisText } from '../../utils/standingText.js';
+import { lowBasisText } from '../../utils/text/standingText.js';
 import { Row } from '../ui/layout.js';
 import Pill from '../ui/Pill.js';
 

@@ -7,7 +7,7 @@ import useAnnouncement from '../../hooks/useAnnouncement.js';
 import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
 import { dismissAlert, useAlertStore } from '../../stores/alerts/alerts.js';
 import { useCountyStore } from '../../stores/county.js';
-import { lowBasisText } from '../../utils/standingText.js';
+import { lowBasisText } from '../../utils/text/standingText.js';
 import Caption from '../ui/Caption.js';
 import Card from '../ui/Card.js';
 import IconDisc from '../ui/IconDisc.js';

@@ -4,9 +4,9 @@ import { useIsCutOff } from '../../hooks/useCounty.js';
 import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
 import { useClockStore } from '../../stores/clock.js';
 import { useIsLive } from '../../stores/phase.js';
-import { counted } from '../../utils/phrases.js';
 import { bestInView } from '../../utils/suggestions.js';
-import { agoText } from '../../utils/timeText.js';
+import { counted } from '../../utils/text/phrases.js';
+import { agoText } from '../../utils/text/timeText.js';
 import MenuRow from '../ui/MenuRow.js';
 import Highlight from './Highlight.js';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { spoken } from '../../utils/phrases.js';
-import { scoreText } from '../../utils/standingText.js';
+import { spoken } from '../../utils/text/phrases.js';
+import { scoreText } from '../../utils/text/standingText.js';
 import ScoreTile from '../neighborhood/ScoreTile.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import RankedCard from '../neighborhood/RankedCard.js';
-import { Column, Row } from '../ui/layout.js';
+import Card from '../ui/Card.js';
+import { Row } from '../ui/layout.js';
 import RoundButton from '../ui/RoundButton.js';
 import MapsButton from './MapsButton.js';
 
@@ -19,17 +20,21 @@ export default function NightStop({ row, index, count, onChoose, onMove }) {
     />
   );
   return (
-    <Column gap="xs">
-      <RankedCard row={{ ...row, rank: index + 1 }} onChoose={onChoose} />
-      <Row gap="xs" style={styles.controls}>
-        {mover(-1, 'arrow-up', 'earlier')}
-        {mover(1, 'arrow-down', 'later')}
+    <Card style={styles.stop}>
+      <RankedCard row={{ ...row, rank: index + 1 }} onChoose={onChoose} style={styles.place} />
+      <Row isSpread style={styles.controls}>
+        <Row>
+          {mover(-1, 'arrow-up', 'earlier')}
+          {mover(1, 'arrow-down', 'later')}
+        </Row>
         <MapsButton neighborhood={neighborhood} />
       </Row>
-    </Column>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { justifyContent: 'flex-end', paddingRight: SPACE.gutter },
+  stop: { gap: 0, padding: 0 },
+  place: { borderWidth: 0, paddingBottom: SPACE.xs },
+  controls: { paddingLeft: SPACE.xs, paddingRight: SPACE.gutter, paddingBottom: SPACE.sm },
 });

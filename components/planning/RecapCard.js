@@ -1,5 +1,5 @@
-import { counted, spoken } from '../../utils/phrases.js';
-import { clockText } from '../../utils/timeText.js';
+import { counted, spoken } from '../../utils/text/phrases.js';
+import { clockText } from '../../utils/text/timeText.js';
 import Caption from '../ui/Caption.js';
 import Card from '../ui/Card.js';
 import IconDisc from '../ui/IconDisc.js';

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACE } from '../../constants/theme.js';
 import Button from './Button.js';
 import { Row } from './layout.js';
 
@@ -17,5 +18,5 @@ export default function ButtonRow({ buttons }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
 });

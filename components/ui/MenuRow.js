@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { spoken } from '../../utils/phrases.js';
+import { spoken } from '../../utils/text/phrases.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
 import IconDisc from './IconDisc.js';

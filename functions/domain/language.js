@@ -1,4 +1,4 @@
-import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from './obscenity.cjs';
 
 // Harmless words that the library's patterns match a part of. A stem covers its longer forms.
 const HARMLESS_TERMS = [

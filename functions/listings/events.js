@@ -9,7 +9,7 @@ const SUGGESTIONS_PER_DAY = 5;
 
 const refsOf = (id) => [db.doc(`events/${id}`), db.doc(`suggestions/${id}`)];
 
-function eventDocument(event) {
+export function eventDocument(event) {
   return { ...event, startsAt: new Date(event.startsAt), endsAt: new Date(event.endsAt) };
 }
 

@@ -8,7 +8,7 @@ import { VOTE_RATINGS } from '../../functions/domain/vote.js';
 import { useNeighborhoodName } from '../../hooks/useCounty.js';
 import { useMyVotes } from '../../hooks/useMyVotes.js';
 import { usePhaseStore } from '../../stores/phase.js';
-import { dotted } from '../../utils/phrases.js';
+import { dotted } from '../../utils/text/phrases.js';
 
 function VoteRow({ vote, onEdit }) {
   const name = useNeighborhoodName(vote.neighborhoodId);

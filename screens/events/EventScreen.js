@@ -16,7 +16,7 @@ import { useEvents } from '../../hooks/useListings.js';
 import { calendarEntryOf, calendarFileOf } from '../../utils/calendarEntry.js';
 import { itemWithId } from '../../utils/feedItem.js';
 import { directionsLink } from '../../utils/links.js';
-import { dayText } from '../../utils/timeText.js';
+import { dayText } from '../../utils/text/timeText.js';
 
 export default function EventScreen({ route }) {
   const { addToCalendar, openMaps, shareFile } = useAdapters();

@@ -8,7 +8,7 @@ import { inKnoxville } from '../../functions/domain/time.js';
 import { useEvents } from '../../hooks/useListings.js';
 import useSignedInNavigate from '../../hooks/useSignedInNavigate.js';
 import { useClockStore } from '../../stores/clock.js';
-import { eventDayText } from '../../utils/eventText.js';
+import { eventDayText } from '../../utils/text/eventText.js';
 
 const FILTERS = [
   { key: 'today', label: 'Today', keeps: (event, endOfToday) => event.startsAt <= endOfToday },

@@ -22,7 +22,7 @@ import {
 } from '../../services/moderation.js';
 import { everyNeighborhoodFeed } from '../../stores/feeds/moderatorFeeds.js';
 import { aroundMapCenter } from '../../stores/mapView.js';
-import { widened } from '../../utils/geography.js';
+import { widened } from '../../utils/map/geography.js';
 
 async function saveOne(neighborhood, stored) {
   const isOutside = isOutsideCounty(neighborhood.polygon);

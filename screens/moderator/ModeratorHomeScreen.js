@@ -9,7 +9,7 @@ import MenuRow from '../../components/ui/MenuRow.js';
 import Section from '../../components/ui/Section.js';
 import useFeed from '../../hooks/useFeed.js';
 import { overviewFeed } from '../../stores/feeds/moderatorFeeds.js';
-import { counted } from '../../utils/phrases.js';
+import { counted } from '../../utils/text/phrases.js';
 
 const TOOLS = {
   reports: { screen: 'ReportFeed', icon: 'chatbubbles', title: 'Reports' },

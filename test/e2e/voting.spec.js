@@ -75,7 +75,9 @@ test('Vote leads a newcomer through sign-up and on to the form', async ({ openPh
 
   await phone.tap('New here? Create an account', 'Create account');
   await expect(phone.text('Please use at least 8 characters.')).toBeVisible();
+  await expect(phone.text('Please accept the terms')).toBeVisible();
   await phone.fill({ Password: 'long enough' });
+  await phone.role('checkbox', 'I accept the terms').click();
   await phone.tap('Create account');
   await expect(phone.button('Ashwood, change neighborhood')).toBeVisible();
   await expect.poll(() => readAll('users')).toMatchObject([{ isAdultConfirmed: true }]);

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { rescoreOnReport, rescoreOnVote, submitReport } from '../../functions/index.js';
+import { rescoreOnReport, rescoreOnVote, submitReport, tickScores } from '../../functions/index.js';
 import { db } from '../../functions/runtime/firestore.js';
 import { refreshScore } from '../../functions/scores/refreshScore.js';
 import { answers, ballot, BIRCHWOOD, newReport } from '../support/fixtures.js';
@@ -98,9 +98,34 @@ test('no public document holds a uid, and a reporter has another alias in each p
   }
 
   const everything = await Promise.all(
-    ['atlas', 'boards', 'neighborhoods', 'scores', 'seasons'].map(readAll),
+    ['atlas', 'boards', 'neighborhoods', 'recaps', 'scores', 'seasons'].map(readAll),
   );
   expect(JSON.stringify(everything)).not.toContain(user.uid);
   const [[here], [there]] = [await latestOf(), await latestOf(BIRCHWOOD.id)];
   expect(here.reporter).not.toBe(there.reporter);
+});
+
+test('in a flood, new reports are shown in batches, but a badge or a removal never waits', async () => {
+  const [first] = await world.addReports(...range(50).map(() => answers(3)));
+  const shownCount = async () => (await world.score()).liveReportCount;
+  async function add(id, supply = 'plenty') {
+    const report = answers(3, {
+      userId: id,
+      season: world.season.year,
+      createdAt: new Date(),
+      supply,
+    });
+    await rescoreOnReport.run(await eventOf(`reports/${id}`, (ref) => ref.set(report)));
+  }
+
+  await add('a');
+  expect(await shownCount()).toBe(50);
+  await tickScores.run();
+  expect(await shownCount()).toBe(51);
+
+  await add('b', 'low');
+  await add('c', 'low');
+  expect(await shownCount()).toBe(53);
+  await rescoreOnReport.run(await eventOf(`reports/${first}`, (ref) => ref.delete()));
+  await expectThePlainScore();
 });

@@ -11,10 +11,10 @@ import {
 
 import { as, given, signedOut, verdict } from './support/rules.js';
 
-const PUBLIC = ['atlas', 'boards', 'neighborhoods', 'scores', 'seasons'];
-const READ_BY_OWNER = ['reports', 'ledgers'];
-const WRITTEN_BY_OWNER = ['votes'];
-const PRIVATE = ['internal', 'tallies'];
+const PUBLIC = ['atlas', 'boards', 'listings', 'recaps', 'neighborhoods', 'scores', 'seasons'];
+const READ_BY_OWNER = ['reports', 'ledgers', 'suggestions'];
+const WRITTEN_BY_OWNER = ['votes', 'savedNeighborhoods'];
+const PRIVATE = ['alerts', 'flags', 'moderationLog', 'internal', 'tallies'];
 
 const moderator = () => as('mod', { role: 'moderator' });
 const givenOneIn = (name) =>
@@ -45,11 +45,14 @@ test.each([...PRIVATE, 'users'])('nobody reads through %s', async (name) => {
   }
 });
 
-test.each([...PUBLIC, ...READ_BY_OWNER, ...PRIVATE])('only the server writes %s', async (name) => {
-  await givenOneIn(name);
-  for (const db of [as('ann'), moderator(), signedOut()]) {
-    expect(await verdict(setDoc(doc(db, name, 'two'), { userId: 'ann' }))).toBe('refused');
-    expect(await verdict(setDoc(doc(db, name, 'one'), { userId: 'ann' }))).toBe('refused');
-    expect(await verdict(deleteDoc(doc(db, name, 'one')))).toBe('refused');
-  }
-});
+test.each([...PUBLIC, ...READ_BY_OWNER, ...PRIVATE, 'events', 'sponsors'])(
+  'only the server writes %s',
+  async (name) => {
+    await givenOneIn(name);
+    for (const db of [as('ann'), moderator(), signedOut()]) {
+      expect(await verdict(setDoc(doc(db, name, 'two'), { userId: 'ann' }))).toBe('refused');
+      expect(await verdict(setDoc(doc(db, name, 'one'), { userId: 'ann' }))).toBe('refused');
+      expect(await verdict(deleteDoc(doc(db, name, 'one')))).toBe('refused');
+    }
+  },
+);

@@ -17,7 +17,9 @@ test('the owner creates, reads and changes their profile, and nobody else does',
   expect(await verdict(setDoc(ann(as('bob')), PROFILE))).toBe('refused');
   expect(await verdict(setDoc(ann(), PROFILE))).toBe('allowed');
   expect(await verdict(getDoc(ann()))).toBe('allowed');
-  expect(await verdict(updateDoc(ann(), { displayName: 'Ann' }))).toBe('allowed');
+  expect(
+    await verdict(updateDoc(ann(), { displayName: 'Ann', alertsOn: true, pushToken: 'abc' })),
+  ).toBe('allowed');
   for (const db of [as('bob'), signedOut()]) {
     expect(await verdict(getDoc(ann(db)))).toBe('refused');
     expect(await verdict(updateDoc(ann(db), { displayName: 'Bob' }))).toBe('refused');
@@ -32,6 +34,9 @@ test.each([
   { createdAt: new Date(0) },
   { displayName: 'a'.repeat(61) },
   { childName: 'Tim' },
+  { alertsOn: 'yes' },
+  { pushToken: 7 },
+  { termsAcceptedAt: new Date(0) },
 ])('a profile cannot be given %j', async (fields) => {
   expect(await verdict(setDoc(ann(), { ...PROFILE, ...fields }))).toBe('refused');
   await setDoc(ann(), PROFILE);
@@ -48,4 +53,11 @@ test.each(['suspendedAt', 'deletedAt'])('the owner cannot get rid of %s', async 
   expect(await verdict(updateDoc(ann(), { [field]: deleteField() }))).toBe('refused');
   expect(await verdict(setDoc(ann(), PROFILE))).toBe('refused');
   expect(await verdict(deleteDoc(ann()))).toBe('refused');
+});
+
+test('a suspended user can give up their push token, and do nothing else', async () => {
+  await given({ 'users/ann': { ...PROFILE, pushToken: 'abc', suspendedAt: new Date() } });
+  expect(await verdict(updateDoc(ann(), { pushToken: 'new' }))).toBe('refused');
+  expect(await verdict(updateDoc(ann(), { pushToken: deleteField() }))).toBe('allowed');
+  expect(await verdict(updateDoc(ann(), { displayName: 'Ann' }))).toBe('refused');
 });

@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit';
 import { deleteDoc, doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
 
 import { seasonInPhase } from '../../dev/samples/seasons.js';
+import { VOTE_TAGS } from '../../functions/domain/vote.js';
 import { ballot } from '../support/fixtures.js';
 import { as, given, signedOut, verdict } from './support/rules.js';
 
@@ -25,7 +26,9 @@ beforeEach(() => givenPhase('voting'));
 
 test('a vote can be cast and changed while voting is open', async () => {
   expect(await cast(VOTE)).toBe('allowed');
-  expect(await cast({ ...VOTE, decorations: 1, participation: 5 })).toBe('allowed');
+  expect(await cast({ ...VOTE, decorations: 1, participation: 5, tags: VOTE_TAGS })).toBe(
+    'allowed',
+  );
 });
 
 test.each(['before', 'live', 'over'])('a vote is refused in the phase %s', async (phase) => {
@@ -39,6 +42,9 @@ test.each([
   ['a fraction', { ...VOTE, familyFriendly: 4.5 }],
   ['a rating as text', { ...VOTE, participation: '5' }],
   ['a missing rating', omit(VOTE, ['decorations'])],
+  ['an unknown tag', { ...VOTE, tags: ['count'] }],
+  ['a repeated tag', { ...VOTE, tags: ['wellLit', 'wellLit'] }],
+  ['tags as text', { ...VOTE, tags: 'wellLit' }],
   ['an unknown field', { ...VOTE, lat: 35.9 }],
   ["the phone's own time", { ...VOTE, updatedAt: new Date(0) }],
 ])('a vote with %s is refused', async (_name, vote) => {

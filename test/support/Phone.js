@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { APP_URL } from './testStack.js';
 
 const named = (name) => ({ name, exact: true });
@@ -84,6 +86,21 @@ export default class Phone {
   async signInByForm({ email, password }) {
     await this.fill({ Email: email, Password: password });
     await this.tap('Sign in');
+  }
+
+  async chooseFile(button, text) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(button);
+    await (
+      await chooser
+    ).setFiles({ name: 'outlines.geojson', mimeType: 'text/plain', buffer: Buffer.from(text) });
+  }
+
+  /** The text of the file that a button hands to the share sheet or the calendar. */
+  async fileFrom(button) {
+    const download = this.page.waitForEvent('download');
+    await this.tap(button);
+    return readFile(await (await download).path(), 'utf8');
   }
 
   tapMap(x, y) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { KNOXVILLE_CENTER } from '../../functions/domain/knoxCounty.js';
+import { DAY, HOUR } from '../../functions/domain/time.js';
 
 /** A square about 2 km across, `east` and `north` degrees from the middle of Knoxville. */
 export function square(east = 0, north = 0, half = 0.01) {
@@ -25,4 +26,32 @@ export const newReport = (rating, others) => ({ id: randomUUID(), ...answers(rat
 export function ballot(rating = 5, others = {}) {
   const ratings = { participation: rating, decorations: rating, familyFriendly: rating };
   return { neighborhoodId: ASHWOOD.id, ...ratings, ...others };
+}
+
+export function newEvent(others) {
+  const startsAt = Date.now() + 3 * DAY;
+  return {
+    id: randomUUID(),
+    title: 'Pumpkin Parade',
+    description: 'Bring a wagon.',
+    areaLabel: 'Market Square',
+    location: { lat: 35.93, lng: -83.88 },
+    familyFriendly: true,
+    startsAt,
+    endsAt: startsAt + 2 * HOUR,
+    ...others,
+  };
+}
+
+export function newSponsor(others) {
+  return { id: randomUUID(), name: 'Cauldron Cafe', blurb: 'Hot cider.', active: true, ...others };
+}
+
+export function geoJsonOf(...neighborhoods) {
+  const features = neighborhoods.map(({ polygon, ...properties }) => ({
+    type: 'Feature',
+    properties,
+    geometry: polygon,
+  }));
+  return JSON.stringify({ type: 'FeatureCollection', features });
 }

@@ -11,8 +11,10 @@ import {
 import { publishAtlas } from '../../functions/atlas/atlas.js';
 import { rebuildBoard } from '../../functions/board/board.js';
 import { MINUTE } from '../../functions/domain/time.js';
+import { eventDocument } from '../../functions/listings/events.js';
+import { publishListings } from '../../functions/listings/listings.js';
 import { db, fieldsOf } from '../../functions/runtime/firestore.js';
-import { refreshScore } from '../../functions/scores/refreshScore.js';
+import { rescore } from '../../functions/scores/rescore.js';
 import { ASHWOOD, BIRCHWOOD, CEDAR_HILL } from './fixtures.js';
 
 export async function clearDatabase() {
@@ -38,6 +40,31 @@ export async function readAll(collection) {
 
 export const minutesAgo = (minutes) => new Date(Date.now() - minutes * MINUTE);
 
+/** Users who have saved a neighborhood and can be reached by push. */
+export async function addSavers(uids, neighborhoodId = ASHWOOD.id) {
+  const saveOf = (userId) => ({
+    id: `${userId}_${neighborhoodId}`,
+    userId,
+    neighborhoodId,
+    notifyLow: true,
+  });
+  await writeAll(
+    'users',
+    uids.map((id) => ({ id, pushToken: `token-${id}` })),
+  );
+  await writeAll('savedNeighborhoods', uids.map(saveOf));
+}
+
+export async function addListings({ events = [], sponsors = [] }) {
+  const published = { verified: true, sponsored: false, submittedBy: 'staff' };
+  await writeAll(
+    'events',
+    events.map((event) => eventDocument({ ...published, ...event })),
+  );
+  await writeAll('sponsors', sponsors);
+  await publishListings();
+}
+
 /** A county in one phase, and ways to put votes and reports straight into it. */
 export async function createWorld(phase, neighborhoods = [ASHWOOD, BIRCHWOOD, CEDAR_HILL]) {
   const season = seasonInPhase(phase);
@@ -47,12 +74,6 @@ export async function createWorld(phase, neighborhoods = [ASHWOOD, BIRCHWOOD, CE
 
   const stamped = (fields) => ({ userId: newUid(), season: season.year, ...fields });
 
-  async function settle(documents) {
-    const subjects = new Map(documents.map((each) => [each.season + each.neighborhoodId, each]));
-    await Promise.all([...subjects.values()].map((subject) => refreshScore(subject)));
-    await rebuildBoard();
-  }
-
   return {
     season,
     score: (id = ASHWOOD.id) => read(`scores/${season.year}_${id}`),
@@ -60,7 +81,7 @@ export async function createWorld(phase, neighborhoods = [ASHWOOD, BIRCHWOOD, CE
     async addVotes(...ballots) {
       const votes = ballots.map((each) => stamped({ updatedAt: new Date(), ...each }));
       await writeVotes(votes);
-      await settle(votes);
+      await rescore({ votes }, { isUrgent: true });
     },
 
     /** Each report may give its `age` in minutes. Resolves to their ids. */
@@ -69,7 +90,7 @@ export async function createWorld(phase, neighborhoods = [ASHWOOD, BIRCHWOOD, CE
         stamped({ createdAt: minutesAgo(age), hidden: false, ...each }),
       );
       const ids = await writeAll('reports', reports);
-      await settle(reports);
+      await rescore({ reports }, { isUrgent: true });
       return ids;
     },
   };

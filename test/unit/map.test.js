@@ -3,8 +3,9 @@ import fc from 'fast-check';
 
 import { KNOXVILLE_CENTER } from '../../functions/domain/knoxCounty.js';
 import { innerPointOf, outlineContains } from '../../functions/domain/outline.js';
-import { boundsAround, coverageAt, neighborhoodAt } from '../../utils/geography.js';
-import { indexPins, placeMarks } from '../../utils/mapPins.js';
+import { boundsAround, coverageAt, neighborhoodAt } from '../../utils/map/geography.js';
+import { indexPins } from '../../utils/map/pins.js';
+import { placeMarks } from '../../utils/map/placeMarks.js';
 import { square } from '../support/fixtures.js';
 import { placeOf, rowOf } from '../support/rows.js';
 

@@ -4,8 +4,8 @@ import {
   phaseAt,
   pickSeason,
 } from '../../functions/domain/season.js';
-import { phaseText } from '../../utils/phaseText.js';
-import { agoText, clockText, momentText } from '../../utils/timeText.js';
+import { phaseText } from '../../utils/text/phaseText.js';
+import { agoText, clockText, momentText } from '../../utils/text/timeText.js';
 
 const season = defaultSeason(2026);
 const at = Date.parse;

@@ -2,7 +2,7 @@ import { expect, test as base } from '@playwright/test';
 
 import { isIndexed } from '../../support/indexes.js';
 import Phone from '../../support/Phone.js';
-import { clearDatabase } from '../../support/world.js';
+import { clearDatabase, createUser } from '../../support/world.js';
 
 export { expect };
 
@@ -46,5 +46,14 @@ export const test = base.extend({
 
     await Promise.all(phones.map(({ page }) => page.context().close()));
     expect(faults).toEqual([]);
+  },
+
+  /** Opens a new moderator's phone on one of their tools. */
+  async openTool({ openPhone }, provide) {
+    await provide(async (name, options) => {
+      const phone = await openPhone({ user: await createUser('moderator'), ...options });
+      await phone.tap('Account', 'Moderator tools', name);
+      return phone;
+    });
   },
 });

@@ -20,6 +20,11 @@ jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({
     southWest: { latitude: 35.87, longitude: -84.01 },
   }),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-constants', () => ({
   expoConfig: { version: '1.2.3', extra: { hasMapsKey: {} } },
 }));
@@ -41,6 +46,7 @@ jest.mock('../../../services/bundles.js', () => ({
 jest.mock('../../../services/server.js', () => ({
   ...jest.requireActual('../../../services/server.js'),
   callServer: mockServer.call,
+  pollServer: (name, _input, observer) => mockServer.listen(name, (value) => value, observer),
   fetchServerTime: async () => Date.now(),
 }));
 jest.mock('../../../services/auth.js', () => ({

@@ -1,4 +1,4 @@
-import { appLink, areaLink } from './links.js';
+import { appLink, areaLink } from '../links.js';
 import { spoken } from './phrases.js';
 import { lowBasisText, scoreText } from './standingText.js';
 import { clockText, dateText } from './timeText.js';

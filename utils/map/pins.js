@@ -1,7 +1,6 @@
-import { partition } from 'es-toolkit';
 import Supercluster from 'supercluster';
 
-import { boxAt, boxesTouch, placeLabels } from './mapLabels.js';
+import { boxAt, isClearOf } from './boxes.js';
 
 const PIN_SIZES = { event: { width: 52, height: 24 }, sponsor: { width: 96, height: 24 } };
 const TILE_POINTS = 256;
@@ -20,7 +19,7 @@ export function indexPins(kind, items) {
   return { kind, clusters: new Supercluster(options).load(features) };
 }
 
-function pinsIn({ kind, clusters }, { bounds: { west, south, east, north }, width }) {
+export function pinsIn({ kind, clusters }, { bounds: { west, south, east, north }, width }) {
   const zoom = Math.log2((360 * width) / TILE_POINTS / (east - west));
   return clusters.getClusters([west, south, east, north], zoom).map(({ geometry, properties }) => {
     const { cluster_id: clusterId, point_count: count = 1 } = properties;
@@ -36,25 +35,12 @@ function pinsIn({ kind, clusters }, { bounds: { west, south, east, north }, widt
 }
 
 /** A pin is never left out. It steps up or down to find room, if there is any. */
-function nudged(pin, view, taken) {
+export function nudged(pin, view, marks) {
   const size = PIN_SIZES[pin.kind];
   const step = ((size.height + 6) / view.height) * (view.bounds.north - view.bounds.south);
   const spots = NUDGES.map((steps) => {
     const point = { ...pin.point, lat: pin.point.lat + steps * step };
     return { ...pin, point, box: boxAt(point, view, size) };
   });
-  return spots.find(({ box }) => !taken.some((other) => boxesTouch(box, other))) ?? spots[0];
-}
-
-/** All that stands on the map. Running low gets its room first, then pins, then the best scores. */
-export function placeMarks(ranked, pinIndexes, view) {
-  const [low, others] = partition(ranked, ({ standing }) => standing.runningLow);
-  const warnings = placeLabels(low, view);
-  const taken = warnings.map(({ box }) => box);
-  const pins = [];
-  for (const pin of pinIndexes.flatMap((index) => pinsIn(index, view))) {
-    pins.push(nudged(pin, view, taken));
-    taken.push(pins.at(-1).box);
-  }
-  return { pins, labels: [...warnings, ...placeLabels(others, view, taken)] };
+  return spots.find(({ box }) => isClearOf(marks, box)) ?? spots[0];
 }

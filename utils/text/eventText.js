@@ -1,4 +1,4 @@
-import { DAY, inKnoxville } from '../functions/domain/time.js';
+import { DAY, inKnoxville } from '../../functions/domain/time.js';
 import { clockText, dateText, dayText, isSameDay } from './timeText.js';
 
 export function eventTimeText({ startsAt, endsAt }) {

@@ -1,8 +1,8 @@
 import { distance } from '@turf/distance';
 import { minBy } from 'es-toolkit';
 
-import { COUNTY_OUTLINE, KNOXVILLE_CENTER } from '../functions/domain/knoxCounty.js';
-import { boundsOf, outlineContains, squareMetersOf } from '../functions/domain/outline.js';
+import { COUNTY_OUTLINE, KNOXVILLE_CENTER } from '../../functions/domain/knoxCounty.js';
+import { boundsOf, outlineContains, squareMetersOf } from '../../functions/domain/outline.js';
 
 const KILOMETERS_PER_MILE = 1.609344;
 

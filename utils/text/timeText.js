@@ -1,4 +1,4 @@
-import { DAY, HOUR, inKnoxville, MINUTE } from '../functions/domain/time.js';
+import { DAY, HOUR, inKnoxville, MINUTE } from '../../functions/domain/time.js';
 
 // Every time is shown as it is in Knoxville, wherever the phone thinks it is.
 

@@ -1,4 +1,4 @@
-import { defaultSeason } from '../functions/domain/season.js';
+import { defaultSeason } from '../../functions/domain/season.js';
 import { clockText, dateText } from './timeText.js';
 
 const dateAndTime = (millis) => `${dateText(millis)} at ${clockText(millis)}`;

@@ -1,4 +1,4 @@
-import { Refusal } from '../functions/domain/Refusal.js';
+import { Refusal } from '../../functions/domain/Refusal.js';
 
 /** Only a refusal's message is written for people. Anything else is a fault, and is logged. */
 export function messageOf(error) {

@@ -1,5 +1,5 @@
-import { BANDS } from '../constants/theme.js';
-import { bandOf } from '../functions/domain/ranking.js';
+import { BANDS } from '../../constants/theme.js';
+import { bandOf } from '../../functions/domain/ranking.js';
 import { counted } from './phrases.js';
 import { agoText } from './timeText.js';
 
