@@ -25,7 +25,7 @@ export default function ContributeButtons({ neighborhoodId }) {
   return (
     <>
       {phase !== 'live' && (
-        <Caption isCentered>{[text.noVoting, text.noReports].join(' ').trim()}</Caption>
+        <Caption isCentered>{[text.noVoting, text.noReports].join('\n').trim()}</Caption>
       )}
       <Row>
         {phase !== 'live' && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { capitalize } from 'es-toolkit';
 
 import EmptyState from '../feedback/EmptyState.js';
 import FeedState from '../feedback/FeedState.js';
@@ -10,7 +11,7 @@ export default function AbsentFrame({ thing, feed }) {
   const navigation = useNavigation();
   const isGone = feed.data === null;
   return (
-    <Frame eyebrow="Porchglow" title={isGone ? 'Not here' : 'One moment'}>
+    <Frame eyebrow="Porchglow" title={capitalize(thing)}>
       <Page>
         {isGone ? (
           <EmptyState

@@ -18,7 +18,8 @@ const EXITS = {
 };
 
 // The header does not scroll, so it grows less than the page.
-const CAPPED = { maxFontSizeMultiplier: 1.3, numberOfLines: 2 };
+const CAPPED = { maxFontSizeMultiplier: 1.3, numberOfLines: 3 };
+const LONG_TITLE = 24;
 
 /** `titleAction` is `{ label, onPress }`, and makes the title a button. `onExit` replaces going back. */
 export default function Header({ eyebrow, title, titleAction, exit, onExit, actions }) {
@@ -37,7 +38,13 @@ export default function Header({ eyebrow, title, titleAction, exit, onExit, acti
           {eyebrow}
         </Type>
         <Row gap="xs">
-          <Type role="heading" kind="title" tone="onHeader" style={styles.title} {...CAPPED}>
+          <Type
+            role="heading"
+            kind={title.length > LONG_TITLE ? 'heading' : 'title'}
+            tone="onHeader"
+            style={styles.title}
+            {...CAPPED}
+          >
             {title}
           </Type>
           {titleAction && <Icon name="chevron-down" tone="onHeader" />}

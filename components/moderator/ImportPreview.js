@@ -21,7 +21,7 @@ export default function ImportPreview({ reading, stored }) {
   const [storedBefore] = useState(stored);
   const [nameProperty, setNameProperty] = useState(reading.nameProperty);
   const [corrections, setCorrections] = useState({});
-  const [savedCount, setSavedCount] = useState(0);
+  const [savedCount, setSavedCount] = useState(null);
   const liftGuard = useLeaveGuard(Object.keys(corrections).length > 0);
 
   const rows = useMemo(
@@ -31,13 +31,18 @@ export default function ImportPreview({ reading, stored }) {
   const included = rows.filter(({ status }) => status !== 'skipped');
   const howMany = counted(included.length, 'neighborhood');
 
-  const [save, isSaving] = useAction(async () => {
+  const isSaving = savedCount !== null;
+  const [save] = useAction(async () => {
     const outside = included
       .filter(({ feature }) => feature.isOutsideCounty)
       .map(({ name }) => name);
     if (outside.length > 0 && !(await confirmOutsideCounty(outside))) return;
     setSavedCount(0);
-    await saveNeighborhoods(included.map(neighborhoodToSave), outside.length > 0, setSavedCount);
+    await saveNeighborhoods(
+      included.map(neighborhoodToSave),
+      outside.length > 0,
+      setSavedCount,
+    ).finally(() => setSavedCount(null));
     showToast(`Imported ${howMany}.`);
     liftGuard();
     if (navigation.isFocused()) navigation.goBack();
@@ -49,7 +54,7 @@ export default function ImportPreview({ reading, stored }) {
 
   return (
     <Frame
-      eyebrow="Nothing is saved yet"
+      eyebrow="Before it goes on the map"
       title="Check the import"
       footer={
         <>

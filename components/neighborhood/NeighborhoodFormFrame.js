@@ -19,7 +19,7 @@ export default function NeighborhoodFormFrame({ form, eyebrow, footer, children 
   }
 
   const titleAction = name && {
-    label: isPicking ? `Keep ${name}` : `${name}, change neighborhood`,
+    label: `${eyebrow} ${name}, ${isPicking ? 'keep' : 'change'} neighborhood`,
     onPress: () => setWantsAnother(!isPicking),
   };
   return (

@@ -13,7 +13,8 @@ export default function ScoreTile({ score, isLarge }) {
   const text = { color: onColor, maxFontSizeMultiplier: 1.3 };
   return (
     <View
-      accessible
+      // A small tile is read as part of the button that it is in.
+      accessible={Boolean(isLarge)}
       role="img"
       aria-label={scoreText(score)}
       style={[styles.tile, isLarge && styles.large, paint]}

@@ -6,8 +6,7 @@ import useEvidenceText from '../../hooks/useEvidenceText.js';
 import { useCountyStore } from '../../stores/county.js';
 import { milesText } from '../../utils/map/geography.js';
 import { betterNearby } from '../../utils/suggestions.js';
-import { dotted, spoken } from '../../utils/text/phrases.js';
-import { scoreText } from '../../utils/text/standingText.js';
+import { dotted } from '../../utils/text/phrases.js';
 import ScoreTile from '../neighborhood/ScoreTile.js';
 import Caption from '../ui/Caption.js';
 import { Column, Row } from '../ui/layout.js';
@@ -19,11 +18,7 @@ function Alternative({ row: { neighborhood, standing }, kilometers, onChoose }) 
   const facts = [milesText(kilometers), useEvidenceText(standing)];
   return (
     <Row>
-      <Touchable
-        label={spoken(`Try ${neighborhood.name}`, scoreText(standing.score), ...facts)}
-        onPress={() => onChoose(neighborhood.id)}
-        style={styles.place}
-      >
+      <Touchable onPress={() => onChoose(neighborhood.id)} style={styles.place}>
         <ScoreTile score={standing.score} />
         <Column fills>
           <Type kind="bodyBold" numberOfLines={2}>

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { spoken } from '../../utils/text/phrases.js';
-import { scoreText } from '../../utils/text/standingText.js';
 import ScoreTile from '../neighborhood/ScoreTile.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
@@ -17,7 +15,7 @@ export default function Highlight({ kicker, name, score, reason, onPress }) {
   return (
     <Card
       isRow
-      label={spoken(kicker, name, scoreText(score), reason)}
+
       onPress={onPress}
       style={styles.card}
     >

@@ -1,4 +1,4 @@
-import { counted, spoken } from '../../utils/text/phrases.js';
+import { counted } from '../../utils/text/phrases.js';
 import { clockText } from '../../utils/text/timeText.js';
 import Caption from '../ui/Caption.js';
 import Card from '../ui/Card.js';
@@ -18,7 +18,7 @@ export default function RecapCard({
     firstLowAt ? `First ran low at ${clockText(firstLowAt)}` : 'Never ran low',
   ];
   return (
-    <Card isRow {...(onPress && { onPress, label: spoken(title, ...facts) })}>
+    <Card isRow {...(onPress && { onPress })}>
       <IconDisc icon="moon" size={44} />
       <Column fills>
         <Type kind="heading">{title}</Type>

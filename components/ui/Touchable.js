@@ -1,6 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** What every control is built on: it has a role, and shows that it is pressed or off. */
+/**
+ * What every control is built on: it has a role, and shows that it is pressed or off.
+ * Without a `label`, its content names it.
+ */
 export default function Touchable({ label, isDisabled = false, onPress, style, ...props }) {
   return (
     <Pressable

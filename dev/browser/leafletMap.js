@@ -151,8 +151,10 @@ export function Pin({ point: { lat, lng }, label, layer = 0, onPress, onMove, ch
   }, [marker, onPress, onMove]);
 
   return createPortal(
-    <div role={onPress ? 'button' : 'img'} aria-label={label}>
-      {children}
+    <div role={onPress && 'button'}>
+      <div role="img" aria-label={label}>
+        {children}
+      </div>
     </div>,
     holder,
   );

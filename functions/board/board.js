@@ -38,6 +38,11 @@ function packRows(ids, standings, season, earlierRows = []) {
     .join(ROW_SEPARATOR);
 }
 
+/** A change that was undone leaves the rows as they were. Phones that saw it on detail must still hear. */
+function latestChangeIn({ docs }, earlier = 0) {
+  return Math.max(earlier, ...docs.map((score) => score.get('updatedAt').toMillis()));
+}
+
 async function publishEverything(draft) {
   const now = Date.now();
   const atlas = (await readBundleIndex('atlas')) ?? (await publishAtlas());
@@ -52,7 +57,7 @@ async function publishEverything(draft) {
   const rows = packRows(atlas.ids, await ageScores(scores.docs, season, now), season);
   await publish(
     draft,
-    { season, atlasVersion: atlas.version, recapsVersion, rows },
+    { season, atlasVersion: atlas.version, recapsVersion, rows, changedAt: latestChangeIn(scores) },
     {
       ids: atlas.ids,
       readAt: scores.readTime.toMillis(),
@@ -70,7 +75,12 @@ async function publishChanges(draft, bookkeeping) {
     .get();
   const standings = await ageScores(changed.docs, board.season, Date.now());
   const rows = packRows(ids, standings, board.season, board.rows.split(ROW_SEPARATOR));
-  await publish(draft, { ...board, rows }, { ...bookkeeping, readAt: changed.readTime.toMillis() });
+  const changedAt = latestChangeIn(changed, board.changedAt);
+  await publish(
+    draft,
+    { ...board, rows, changedAt },
+    { ...bookkeeping, readAt: changed.readTime.toMillis() },
+  );
 }
 
 const isOutdated = (draft, now) => !draft.exists || now >= draft.get('nextTurnAt');

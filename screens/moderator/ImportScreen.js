@@ -10,6 +10,6 @@ export default function ImportScreen() {
   const [reading, setReading] = useState(null);
   const stored = useFeed(everyNeighborhoodFeed);
   if (!reading) return <ImportSource onRead={setReading} />;
-  if (!stored.data) return <AbsentFrame feed={stored} />;
+  if (!stored.data) return <AbsentFrame thing="import" feed={stored} />;
   return <ImportPreview reading={reading} stored={stored.data} />;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop, throttle } from 'es-toolkit';
 
 import { SECOND } from '../../functions/domain/time.js';
+import { useConnectionStore } from '../connection.js';
 import { forgetFeeds, useFeedStore } from './feedStore.js';
 import { DETAIL_PREFIX } from './publicFeeds.js';
 
@@ -60,8 +61,11 @@ export function keepSnapshotSaved() {
 
   const saveSoon = throttle(save, SECOND / 2, { edges: ['trailing'] });
   const unsubscribe = useFeedStore.subscribe(saveSoon);
+  // An app in the background may never run again.
+  const stopFlushing = useConnectionStore.subscribe(() => saveSoon.flush());
   return () => {
     unsubscribe();
+    stopFlushing();
     saveSoon.flush();
   };
 }

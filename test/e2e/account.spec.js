@@ -24,9 +24,7 @@ test('acceptance check 11: deleting an account signs out, removes its reports an
   await phone.tap('Account');
   await expect(phone.text('Not signed in')).toBeVisible();
   expect(await readAll('reports')).toEqual([]);
-  await expect
-    .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(user.uid);
+  await expect.poll(phone.stored).not.toContain(user.uid);
 });
 
 test('a report can be edited and deleted while its 30 minutes last', async ({ openPhone }) => {

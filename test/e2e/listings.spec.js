@@ -24,7 +24,7 @@ test('acceptance check 9: sponsorship is labelled, and moves no score, rank or e
   await expect(phone.text('Hot cider.')).toBeVisible();
   await phone.tap('Back');
   await phone.tab('Rankings');
-  await expect(phone.button(/^Ashwood, number 1, Score 75/)).toBeVisible();
+  await expect(phone.button(/^1 Ashwood.*Score 75/)).toBeVisible();
   await expect(phone.text(/Cauldron|Sponsored/)).toBeHidden();
   await phone.tab('Events');
   await expect(phone.button(/Market Square/)).toHaveText([

@@ -14,7 +14,7 @@ test('acceptance check 2: an imported polygon is on the map and in Rankings with
   await phone.tap('Back', 'Back', 'Back');
   await expect(phone.page.locator('.leaflet-overlay-pane path[stroke-dasharray]')).toHaveCount(1);
   await phone.tab('Rankings');
-  await expect(phone.button('Ashwood, No data, Confidence: none')).toBeVisible();
+  await expect(phone.button(/Ashwood Confidence: none No data/)).toBeVisible();
 });
 
 test('a messy file is corrected in the preview, and its export imports again unchanged', async ({
@@ -43,7 +43,7 @@ test('a messy file is corrected in the preview, and its export imports again unc
   await phone.tap('Import');
   await phone.chooseFile('Choose a file', exported);
   await expect(phone.text('3 to update')).toBeVisible();
-  await phone.tap('Import 3 neighborhoods');
+  await phone.tap('Import 3 neighborhoods', 'Add anyway');
   await expect(phone.button('Export all')).toBeVisible();
   expect(await readAll('neighborhoods')).toEqual(before);
 });
@@ -91,9 +91,9 @@ test("a hidden report leaves another phone's detail and rankings", async ({
   await expect(parent.text('Awful people')).toBeHidden();
   await parent.tap('Back');
   await parent.tab('Rankings');
-  await expect(parent.button(/^Ashwood, No data/)).toBeVisible();
+  await expect(parent.button(/Ashwood.*No data/)).toBeVisible();
   await moderator.tap('Unhide');
-  await expect(parent.button(/^Ashwood, number 1, Score 0/)).toBeVisible();
+  await expect(parent.button(/^1 Ashwood.*Score 0/)).toBeVisible();
 });
 
 test('a grant works without signing out, and a revocation closes the tools', async ({

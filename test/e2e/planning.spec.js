@@ -6,9 +6,7 @@ import { setAirplaneMode } from './support/network.js';
 import { expect, test } from './support/test.js';
 
 async function restartOffline(phone, savedKey) {
-  await expect
-    .poll(() => phone.page.evaluate(() => JSON.stringify(localStorage)))
-    .toMatch(savedKey);
+  await expect.poll(phone.stored).toMatch(savedKey);
   await setAirplaneMode(phone, true);
   await phone.open();
 }
@@ -20,7 +18,7 @@ test.describe('a parent who is planning', { tag: '@planning' }, () => {
       await createWorld('voting')
     ).addVotes(tagged, tagged, ballot(3, { tags: ['sidewalks'] }));
     const phone = await openPhone({ user: await createUser() });
-    await expect(phone.button(/^Best in view by votes, Birchwood.*2 votes/)).toBeVisible();
+    await expect(phone.button(/Best in view by votes Birchwood.*2 votes/)).toBeVisible();
     await phone.tap('Search');
     for (const typed of ['ASH', 'brichwood', 'ceder h']) {
       await phone.fill({ 'Neighborhood name': typed });
@@ -51,8 +49,8 @@ test.describe('a parent who is planning', { tag: '@planning' }, () => {
     const phone = await openPhone();
     await restartOffline(phone, 'firstLowAt');
     await phone.tap(
-      new RegExp(`^Best of Halloween ${year}, Birchwood.*Voting opens`),
-      /^Birchwood, Rated 100/,
+      new RegExp(`Best of Halloween ${year} Birchwood.*Voting opens`),
+      /^Birchwood Rated 100/,
     );
     await expect(phone.role('img', 'No data')).toBeVisible();
     await expect(phone.text(`Halloween ${year}`)).toBeVisible();
@@ -78,7 +76,7 @@ test.describe('a parent who is planning', { tag: '@planning' }, () => {
     });
 
     await phone.tap('Report');
-    await expect(phone.button('Ashwood, change neighborhood')).toBeVisible();
+    await expect(phone.button(/Ashwood, change neighborhood/)).toBeVisible();
     await expect(phone.field('Note (optional)')).toBeInViewport({ ratio: 1 });
     await phone.fillReport(4);
     await phone.tap('Send report');
@@ -87,8 +85,8 @@ test.describe('a parent who is planning', { tag: '@planning' }, () => {
 
     await phone.tap('Report now');
     await expect(phone.text('You just reported here')).toBeVisible();
-    await phone.tap('Ashwood, change neighborhood', /^Birchwood/);
-    await expect(phone.button('Birchwood, change neighborhood')).toBeVisible();
+    await phone.tap(/Ashwood, change neighborhood/, /Birchwood/);
+    await expect(phone.button(/Birchwood, change neighborhood/)).toBeVisible();
     await expect(phone.text('You just reported here')).toBeHidden();
   });
 

@@ -79,6 +79,6 @@ test('Vote leads a newcomer through sign-up and on to the form', async ({ openPh
   await phone.fill({ Password: 'long enough' });
   await phone.role('checkbox', 'I accept the terms').click();
   await phone.tap('Create account');
-  await expect(phone.button('Ashwood, change neighborhood')).toBeVisible();
+  await expect(phone.button(/Ashwood, change neighborhood/)).toBeVisible();
   await expect.poll(() => readAll('users')).toMatchObject([{ isAdultConfirmed: true }]);
 });

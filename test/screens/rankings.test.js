@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { seasonInPhase } from '../../dev/samples/seasons.js';
@@ -8,7 +8,7 @@ import { server } from './support/fakeServer.js';
 import { renderApp, ROWS, settle, tap } from './support/renderApp.js';
 
 const rows = () => screen.queryAllByRole('button', { name: /confidence/i });
-const names = () => rows().map(({ props }) => props.accessibilityLabel.split(',')[0]);
+const names = () => rows().map((row) => within(row).getByText(/wood|Cedar/).props.children);
 
 test('rows are in order of score, and chips narrow them', async () => {
   await renderApp({ map: null });

@@ -48,6 +48,9 @@ export default class Phone {
   text = (words) => this.page.getByText(words).filter({ visible: true });
   tab = (name) => this.role('tab', name).click();
 
+  /** All that the phone holds on disk, as one text. */
+  stored = () => this.page.evaluate(() => JSON.stringify(localStorage));
+
   async tap(...names) {
     for (const name of names) await this.button(name).click();
   }

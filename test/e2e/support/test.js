@@ -1,5 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 
+import { tickBoard } from '../../../functions/board/board.js';
 import { isIndexed } from '../../support/indexes.js';
 import Phone from '../../support/Phone.js';
 import { clearDatabase, createUser } from '../../support/world.js';
@@ -27,12 +28,23 @@ function collectFaults(page, faults) {
   );
 }
 
+/** The emulator runs no schedules. */
+function keepTicking() {
+  let ticks = Promise.resolve();
+  const timer = setInterval(() => (ticks = ticks.then(tickBoard)), 1000);
+  return () => {
+    clearInterval(timer);
+    return ticks;
+  };
+}
+
 /** Each test has an empty database, and fails on any console error or query without an index. */
 export const test = base.extend({
   async openPhone({ browser }, provide) {
     await clearDatabase();
     const phones = [];
     const faults = [];
+    const stopTicking = keepTicking();
 
     await provide(async ({ user, path, prepare, ...options } = {}) => {
       const phone = await Phone.create(browser, options);
@@ -44,6 +56,7 @@ export const test = base.extend({
       return phone;
     });
 
+    await stopTicking();
     await Promise.all(phones.map(({ page }) => page.context().close()));
     expect(faults).toEqual([]);
   },
