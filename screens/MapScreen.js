@@ -3,6 +3,7 @@ import Page from '../components/frame/Page.js';
 import SearchButton from '../components/frame/SearchButton.js';
 import TabFrame from '../components/frame/TabFrame.js';
 import HomeMap from '../components/map/HomeMap.js';
+import { PinnedText } from '../components/ui/Type.js';
 import { useAdapters } from '../contexts/AdaptersContext.js';
 import useFeedStatus from '../hooks/useFeedStatus.js';
 import { boardFeed } from '../stores/feeds/publicFeeds.js';
@@ -24,7 +25,9 @@ export default function MapScreen({ navigation }) {
       hasBanners={!map}
     >
       {map ? (
-        <HomeMap key={attempt} />
+        <PinnedText>
+          <HomeMap key={attempt} />
+        </PinnedText>
       ) : (
         <Page>
           <EmptyState

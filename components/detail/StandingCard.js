@@ -4,8 +4,7 @@ import { CONFIDENCE_TEXT } from '../../utils/text/standingText.js';
 import { agoText } from '../../utils/text/timeText.js';
 import ScoreTile from '../neighborhood/ScoreTile.js';
 import StandingPills from '../neighborhood/StandingPills.js';
-import Card from '../ui/Card.js';
-import { Column } from '../ui/layout.js';
+import MediaCard from '../ui/MediaCard.js';
 import Type from '../ui/Type.js';
 
 export default function StandingCard({ standing, reportCount }) {
@@ -16,16 +15,13 @@ export default function StandingCard({ standing, reportCount }) {
     voteCount && counted(voteCount, 'vote'),
   );
   return (
-    <Card isRow>
-      <ScoreTile score={score} isLarge />
-      <Column fills>
-        <Type kind="heading">{CONFIDENCE_TEXT[confidence]}</Type>
-        <Type kind="meta" tone="muted">
-          {evidence || 'No votes or reports yet'}
-          {ago && `\nLast report ${ago}`}
-        </Type>
-        <StandingPills standing={standing} />
-      </Column>
-    </Card>
+    <MediaCard leading={<ScoreTile score={score} isLarge />}>
+      <Type kind="heading">{CONFIDENCE_TEXT[confidence]}</Type>
+      <Type kind="meta" tone="muted">
+        {evidence || 'No votes or reports yet'}
+        {ago && `\nLast report ${ago}`}
+      </Type>
+      <StandingPills standing={standing} />
+    </MediaCard>
   );
 }

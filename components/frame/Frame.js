@@ -5,6 +5,7 @@ import { SPACE, UNDER_HEADER } from '../../constants/theme.js';
 import { FootRoomContext } from '../../contexts/FootRoomContext.js';
 import usePalette from '../../hooks/usePalette.js';
 import { Column } from '../ui/layout.js';
+import { PinnedText } from '../ui/Type.js';
 import Header from './Header.js';
 import StatusBanners from './StatusBanners.js';
 
@@ -25,14 +26,16 @@ export default function Frame({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor }]}>
-      <Header exit={exit} {...header} />
-      {hasBanners && <StatusBanners style={UNDER_HEADER} />}
+      <PinnedText>
+        <Header exit={exit} {...header} />
+        {hasBanners && <StatusBanners style={UNDER_HEADER} />}
+      </PinnedText>
       <FootRoomContext value={footRoom ?? (footer ? 0 : bottom)}>
         <Column fills>{children}</Column>
       </FootRoomContext>
       {footer && (
         <Column gap="sm" style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
-          {footer}
+          <PinnedText>{footer}</PinnedText>
         </Column>
       )}
     </KeyboardAvoidingView>

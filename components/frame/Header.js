@@ -17,8 +17,6 @@ const EXITS = {
   close: { icon: 'close', label: 'Close' },
 };
 
-// The header does not scroll, so it grows less than the page.
-const CAPPED = { maxFontSizeMultiplier: 1.3, numberOfLines: 3 };
 const LONG_TITLE = 24;
 
 /** `titleAction` is `{ label, onPress }`, and makes the title a button. `onExit` replaces going back. */
@@ -34,7 +32,7 @@ export default function Header({ eyebrow, title, titleAction, exit, onExit, acti
       <Glow style={styles.glow} />
       {exit && <RoundButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />}
       <Titles style={styles.titles} {...titleAction}>
-        <Type kind="meta" tone="onHeaderMuted" {...CAPPED}>
+        <Type kind="meta" tone="onHeaderMuted" numberOfLines={3}>
           {eyebrow}
         </Type>
         <Row gap="xs">
@@ -43,7 +41,7 @@ export default function Header({ eyebrow, title, titleAction, exit, onExit, acti
             kind={title.length > LONG_TITLE ? 'heading' : 'title'}
             tone="onHeader"
             style={styles.title}
-            {...CAPPED}
+            numberOfLines={3}
           >
             {title}
           </Type>

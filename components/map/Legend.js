@@ -22,9 +22,7 @@ export default function Legend() {
           <View
             style={[styles.dot, { backgroundColor: color, borderColor: color ?? palette.muted }]}
           />
-          <Type kind="tiny" maxFontSizeMultiplier={1.3}>
-            {word}
-          </Type>
+          <Type kind="tiny">{word}</Type>
         </Row>
       ))}
     </Row>

@@ -1,9 +1,8 @@
 import { counted } from '../../utils/text/phrases.js';
 import { clockText } from '../../utils/text/timeText.js';
 import Caption from '../ui/Caption.js';
-import Card from '../ui/Card.js';
 import IconDisc from '../ui/IconDisc.js';
-import { Column } from '../ui/layout.js';
+import MediaCard from '../ui/MediaCard.js';
 import Type from '../ui/Type.js';
 
 /** A past night in words and with no score tile, so that it cannot pass for the current score. */
@@ -18,14 +17,11 @@ export default function RecapCard({
     firstLowAt ? `First ran low at ${clockText(firstLowAt)}` : 'Never ran low',
   ];
   return (
-    <Card isRow {...(onPress && { onPress })}>
-      <IconDisc icon="moon" size={44} />
-      <Column fills>
-        <Type kind="heading">{title}</Type>
-        {facts.map((fact) => (
-          <Caption key={fact}>{fact}</Caption>
-        ))}
-      </Column>
-    </Card>
+    <MediaCard leading={<IconDisc icon="moon" size={44} />} {...(onPress && { onPress })}>
+      <Type kind="heading">{title}</Type>
+      {facts.map((fact) => (
+        <Caption key={fact}>{fact}</Caption>
+      ))}
+    </MediaCard>
   );
 }

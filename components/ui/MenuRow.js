@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
+import useHasLargeText from '../../hooks/useHasLargeText.js';
 import { spoken } from '../../utils/text/phrases.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
@@ -10,10 +11,11 @@ import Type from './Type.js';
 
 /** A row that leads somewhere, or with no `onPress`, holds a control as its child. */
 export default function MenuRow({ icon, title, detail, tone, onPress, children }) {
+  const hasLargeText = useHasLargeText();
   const action = onPress && { onPress, label: spoken(title, detail) };
   return (
     <Card isRow style={styles.row} {...action}>
-      {icon && <IconDisc icon={icon} size={40} tone={tone} />}
+      {icon && !hasLargeText && <IconDisc icon={icon} size={40} tone={tone} />}
       <Column fills>
         <Type kind="bodyBold" tone={tone}>
           {title}

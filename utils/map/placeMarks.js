@@ -25,7 +25,7 @@ export function placeMarks(ranked, pinIndexes, view) {
     }
   }
 
-  label([...runningLow, ...inView.slice(0, 3)]);
+  label([...runningLow, ...inView.slice(0, 1)]);
   label(runningLow, { spellsOutLow: true });
   for (const pin of pinIndexes.flatMap((index) => pinsIn(index, view))) {
     pins.push(nudged(pin, view, [...labels.values(), ...pins]));
