@@ -6,7 +6,7 @@ const ES_MODULES =
 
 const babel = (options) => ({ '\\.m?[jt]sx?$': ['babel-jest', options] });
 
-const onNode = (name, options) => ({
+export const onNode = (name, options) => ({
   displayName: name,
   roots: [`<rootDir>/test/${name}`],
   transform: babel({ configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }),

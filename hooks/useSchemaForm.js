@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
@@ -14,7 +14,7 @@ const buzz = (type) => notificationAsync(type).catch(noop);
  */
 export default function useSchemaForm({ schema, defaultValues, save }) {
   const navigation = useNavigation();
-  const form = useForm({ resolver: valibotResolver(schema), defaultValues });
+  const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
 
   async function trySaving(values) {
     try {

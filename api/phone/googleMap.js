@@ -36,6 +36,7 @@ export function Canvas({
   bottomInset,
   palette,
   isStill,
+  isAnimated,
   onBoundsChange,
   onPress,
   onLoad,
@@ -45,7 +46,7 @@ export function Canvas({
   const [isReady, setIsReady] = useState(false);
   const customMapStyle = useMemo(() => googleMapStyle(palette), [palette]);
   useImperativeHandle(ref, () => ({
-    show: (bounds) => mapView.current.animateToRegion(toRegion(bounds), 300),
+    show: (bounds) => mapView.current.animateToRegion(toRegion(bounds), isAnimated ? 300 : 0),
   }));
 
   async function handleReady() {

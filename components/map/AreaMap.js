@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import usePalette from '../../hooks/usePalette.js';
+import useReducedMotion from '../../hooks/useReducedMotion.js';
 
 /**
  * The handed-in map, themed and measured. `children` may be a function of the view,
@@ -11,6 +12,7 @@ import usePalette from '../../hooks/usePalette.js';
 export default function AreaMap({ bottomInset = 0, onBoundsChange, style, children, ...canvas }) {
   const { map } = useAdapters();
   const palette = usePalette();
+  const isAnimated = !useReducedMotion();
   const [size, setSize] = useState(null);
   const [bounds, setBounds] = useState(null);
   const view = useMemo(
@@ -35,6 +37,7 @@ export default function AreaMap({ bottomInset = 0, onBoundsChange, style, childr
         // Pins are bitmaps on a phone, so a new theme needs new ones.
         key={palette.page}
         palette={palette}
+        isAnimated={isAnimated}
         bottomInset={bottomInset}
         onBoundsChange={handleBoundsChange}
         {...canvas}

@@ -14,7 +14,7 @@ export function onStop(cleanup) {
   cleanups.push(cleanup);
 }
 
-export function stop(exitCode) {
+function stop(exitCode) {
   stopping ??= Promise.allSettled(cleanups.map(async (cleanup) => cleanup())).then(() =>
     process.exit(exitCode),
   );

@@ -42,7 +42,11 @@ const SAMPLE_USER_SUFFIX = '-sample';
 export const isSample = ({ userId }) => userId.endsWith(SAMPLE_USER_SUFFIX);
 
 export function withCharacters(neighborhoodIds) {
-  return neighborhoodIds.map((id, index) => ({ id, ...CHARACTERS[index % CHARACTERS.length] }));
+  return neighborhoodIds.map((id, index) => {
+    const character = CHARACTERS[index % CHARACTERS.length];
+    const round = Math.floor(index / CHARACTERS.length);
+    return { ...character, id, rating: character.rating - Math.min(round, 3) * 0.2 };
+  });
 }
 
 function sampleAnswers(place, season, ratings, random) {

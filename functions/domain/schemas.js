@@ -14,7 +14,7 @@ export function exactly(fields) {
   });
 }
 
-export function documentId(message) {
+function documentId(message) {
   return v.pipe(v.string(message), v.regex(/^[A-Za-z0-9-]{1,64}$/, message));
 }
 
