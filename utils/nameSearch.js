@@ -61,13 +61,14 @@ const MATCHES_BEST_FIRST = [
 /** The items whose place, an object with a `name`, matches: closest first, else in their order. */
 export function searchByName(items, query, placeOf = (item) => item) {
   const spellings = spellingsOf(query).map((words) => words.join(''));
+  // Also with nothing typed, so that the first keystroke finds the names prepared.
+  const forms = items.map((item) => formsOf(placeOf(item)));
   if (spellings[0] === '') return items;
 
   const tiers = MATCHES_BEST_FIRST.map(() => []);
-  for (const item of items) {
-    const forms = formsOf(placeOf(item));
+  for (const [index, item] of items.entries()) {
     const tier = MATCHES_BEST_FIRST.findIndex((matches) =>
-      spellings.some((typed) => matches(forms, typed)),
+      spellings.some((typed) => matches(forms[index], typed)),
     );
     if (tier >= 0) tiers[tier].push(item);
   }

@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 
+import { stageTour, tourGuide } from '../support/tour.js';
 import { expect, test } from './support/test.js';
-import { stageTour, tourGuide } from './support/tour.js';
 
 async function findFaults() {
   const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });

@@ -1,4 +1,4 @@
-import { suggestEvent } from '../../../functions/index.js';
+import { suggestEvent } from '../../functions/index.js';
 import {
   answers,
   ASHWOOD,
@@ -9,9 +9,9 @@ import {
   newEvent,
   newSponsor,
   square,
-} from '../../support/fixtures.js';
-import { call } from '../../support/handlers.js';
-import { addListings, createUser, createWorld } from '../../support/world.js';
+} from './fixtures.js';
+import { call } from './handlers.js';
+import { addListings, createUser, createWorld } from './world.js';
 
 const LONG_NAME = 'Ashwood-Lincoln Park and the Old Whittle Springs Historic District';
 
