@@ -26,7 +26,8 @@ service cloud.firestore {
     function isModerator() {
       return request.auth != null
         && request.auth.token.get('role', null) == 'moderator'
-        && profile().get('role', null) == 'moderator';
+        && profile().get('role', null) == 'moderator'
+        && profile().get('suspendedAt', null) == null;
     }
 
     function isOwnMissingDocument(id) {

@@ -1,14 +1,17 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While there is an `onBack`, Android's back button calls it instead of leaving the screen. */
 export default function useBackButton(onBack) {
-  useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }

@@ -17,5 +17,6 @@ export function useProfile() {
 }
 
 export function useIsModerator() {
-  return useProfile().role === 'moderator';
+  const { role, suspendedAt } = useProfile();
+  return role === 'moderator' && !suspendedAt;
 }

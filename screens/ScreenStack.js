@@ -54,6 +54,8 @@ const SCREENS = {
 export default function ScreenStack() {
   const screenOptions = {
     headerShown: false,
+    // From iOS 26 a swipe anywhere goes back, which would take over panning a map.
+    fullScreenGestureEnabled: false,
     animation: useReducedMotion() ? 'none' : 'default',
     contentStyle: { backgroundColor: usePalette().page },
   };

@@ -15,8 +15,13 @@ export function openDialog({ icon, title, message, actions = [], dismissLabel = 
   useFeedbackStore.getState().dialog?.close(null);
   return new Promise((resolve) => {
     function close(value) {
-      useFeedbackStore.setState({ dialog: null });
       resolve(value);
+      // A dialog that follows at once takes over the open modal. iOS cannot present one while
+      // another is being dismissed.
+      setTimeout(() => {
+        const isCurrent = useFeedbackStore.getState().dialog?.close === close;
+        if (isCurrent) useFeedbackStore.setState({ dialog: null });
+      });
     }
     useFeedbackStore.setState({ dialog: { icon, title, message, actions, dismissLabel, close } });
   });

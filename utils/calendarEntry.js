@@ -1,5 +1,4 @@
 import { deburr, kebabCase } from 'es-toolkit';
-// Held at version 8: later ones call crypto.randomUUID, which Hermes lacks.
 import { ICalCalendar } from 'ical-generator';
 
 import { appLink, directionsLink } from './links.js';

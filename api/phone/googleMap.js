@@ -1,12 +1,14 @@
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker, Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import { centerOf, partsOf, squareMetersOf } from '../../functions/domain/outline.js';
+import { centerOf, partsOf } from '../../functions/domain/outline.js';
 import { googleMapStyle } from './googleMapStyle.js';
 
 const CENTERED = { x: 0.5, y: 0.5 };
-const DASHES = [12, 10];
+// Google's map draws dashes only on Android.
+const DASHES = Platform.select({ android: [12, 10] });
 const PIN_SETTLE_MS = 500;
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
@@ -45,9 +47,13 @@ export function Canvas({
   const mapView = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const customMapStyle = useMemo(() => googleMapStyle(palette), [palette]);
-  useImperativeHandle(ref, () => ({
-    show: (bounds) => mapView.current.animateToRegion(toRegion(bounds), isAnimated ? 300 : 0),
-  }));
+  const [target, setTarget] = useState(null);
+  useImperativeHandle(ref, () => ({ show: (bounds) => setTarget({ bounds, isAnimated }) }));
+  // Android drops a move that is asked for before the map is ready.
+  useEffect(() => {
+    if (!isReady || !target) return;
+    mapView.current.animateToRegion(toRegion(target.bounds), target.isAnimated ? 300 : 0);
+  }, [isReady, target]);
 
   async function handleReady() {
     setIsReady(true);
@@ -89,21 +95,38 @@ export function Canvas({
 
 /** Not tappable, so a tap reaches the map and the app decides which outline it means. */
 export function Shape({ outline, fill, stroke, isDashed }) {
-  const parts = useMemo(() => {
-    // On iOS a polygon takes new corners only if their number changes, so a new shape needs a new key.
-    const size = squareMetersOf(outline);
-    return partsOf(outline).map((rings, i) => ({ key: `${size}-${i}`, paths: rings.map(toPath) }));
-  }, [outline]);
+  // A changed shape gets new native views. On iOS a polygon keeps its corners unless their number
+  // changes, and loses them when it is moved in the list. On Android its colors revert once another
+  // screen has covered the map.
+  const version = useMemo(
+    () => ({ id: randomUUID(), parts: partsOf(outline).map((rings) => rings.map(toPath)) }),
+    [outline],
+  );
+  const keyOf = (index) => [version.id, fill, stroke, index].join();
 
-  return parts.map(({ key, paths: [edge, ...holes] }) => (
+  if (isDashed) {
+    return version.parts
+      .flat()
+      .map((path, index) => (
+        <Polyline
+          key={keyOf(index)}
+          coordinates={path}
+          strokeColor={stroke}
+          strokeWidth={1}
+          lineCap="butt"
+          lineDashPattern={DASHES}
+          tappable={false}
+        />
+      ));
+  }
+  return version.parts.map(([edge, ...holes], index) => (
     <Polygon
-      key={key}
+      key={keyOf(index)}
       coordinates={edge}
       holes={holes}
       fillColor={fill}
       strokeColor={stroke}
-      strokeWidth={isDashed ? 1 : 1.5}
-      lineDashPattern={isDashed ? DASHES : undefined}
+      strokeWidth={1.5}
       tappable={false}
     />
   ));
@@ -111,14 +134,20 @@ export function Shape({ outline, fill, stroke, isDashed }) {
 
 /** Google redraws a pin's children on every frame until told that they have settled. */
 export function Pin({ point, label, layer = 0, onPress, onMove, children }) {
+  const marker = useRef(null);
   const [settledChildren, setSettledChildren] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledChildren(children), PIN_SETTLE_MS);
+    const timer = setTimeout(() => {
+      // Android does not notice new text in a view whose size is the same.
+      if (Platform.OS === 'android') marker.current.redraw();
+      setSettledChildren(children);
+    }, PIN_SETTLE_MS);
     return () => clearTimeout(timer);
   }, [children]);
 
   return (
     <Marker
+      ref={marker}
       coordinate={toCoordinate(point)}
       anchor={CENTERED}
       zIndex={layer}

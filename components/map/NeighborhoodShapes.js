@@ -13,14 +13,14 @@ const BandShape = memo(function BandShape({ outline, band }) {
   return (
     <map.Shape
       outline={outline}
-      fill={color ? translucent(color, 0.58) : translucent(muted, 0.06)}
+      fill={color ? translucent(color, 0.58) : 'transparent'}
       stroke={color ?? translucent(muted, 0.7)}
       isDashed={!color}
     />
   );
 });
 
-/** Drawn in name order, which never changes, so a new ranking moves no native view. */
+/** Drawn in name order, so that a new ranking moves no native view. */
 function NeighborhoodShapes({ isTinted = true }) {
   const { neighborhoods, byId } = useCountyStore();
   return neighborhoods.map(({ id, polygon }) => (

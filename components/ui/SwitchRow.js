@@ -11,7 +11,7 @@ export default function SwitchRow({ isOn, onChange, ...row }) {
   return (
     <MenuRow {...row}>
       <Switch
-        aria-label={row.title}
+        accessibilityLabel={row.title}
         value={isOn}
         disabled={isChanging}
         hitSlop={12}

@@ -20,6 +20,8 @@ const RECENT_SIGN_IN = 10 * MINUTE;
 // A token lives for an hour, and the marker is what keeps it from writing.
 const MARKER_LIFETIME = 2 * HOUR;
 
+const logUnfinished = ({ code }) => logger.error('A deletion is unfinished', { code });
+
 /** Each step is safe to repeat, so a run that was cut off is finished by running it again. */
 async function erase(uid) {
   const log = db.collection('moderationLog');
@@ -40,7 +42,8 @@ export async function deleteCaller(_input, { uid, token }) {
     throw new Refusal('stale-sign-in', 'Please enter your password again to delete your account.');
   }
   await db.doc(`users/${uid}`).set({ deletedAt: new Date() });
-  await erase(uid);
+  // From here the sweep finishes whatever fails, so the caller is told that it is done.
+  await erase(uid).catch(logUnfinished);
   return {};
 }
 
@@ -50,8 +53,8 @@ export async function sweepDeletions() {
     try {
       await erase(marker.id);
       if (Date.now() - fieldsOf(marker).deletedAt > MARKER_LIFETIME) await marker.ref.delete();
-    } catch ({ code }) {
-      logger.error('A deletion is still unfinished', { code });
+    } catch (error) {
+      logUnfinished(error);
     }
   }
 }

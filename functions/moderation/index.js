@@ -55,7 +55,7 @@ export const setReportHidden = moderatorAction(switchSchema, async ({ id, isOn }
 
 export const listSuspensions = moderatorCallable(nothingSchema, readSuspensions);
 
-export const setAuthorSuspended = moderatorAction(switchSchema, async ({ id, isOn }) => {
-  await (isOn ? suspendAuthor(id) : restoreAuthor(id));
+export const setAuthorSuspended = moderatorAction(switchSchema, async ({ id, isOn }, caller) => {
+  await (isOn ? suspendAuthor(id, caller) : restoreAuthor(id));
   return { action: `${isOn ? 'suspend' : 'restore'} author of report`, subjectIds: [id] };
 });

@@ -39,7 +39,7 @@ export async function grantRole(uid) {
 export async function revokeRole(uid) {
   await db.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(moderatorsQuery());
-    if (docs.every(({ id }) => id === uid)) {
+    if (docs.every((each) => each.id === uid || each.get('suspendedAt'))) {
       throw new Refusal('last-moderator', 'Porchglow needs a moderator. Add another one first.');
     }
     transaction.set(db.doc(`users/${uid}`), { role: 'guardian' }, { merge: true });

@@ -1,9 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { setContributionsSuspended } from '../account/contributions.js';
+import { Refusal } from '../domain/Refusal.js';
 import { db, readOrRefuse } from '../runtime/firestore.js';
 import { readReports, withoutAuthor } from './reportFeed.js';
-import { revokeRole } from './roles.js';
 
 // Moderators never learn who an author is. They suspend and restore by report.
 
@@ -12,9 +12,9 @@ async function authorOf(reportId) {
   return db.doc(`users/${report.get('userId')}`).get();
 }
 
-export async function suspendAuthor(reportId) {
+export async function suspendAuthor(reportId, moderator) {
   const author = await authorOf(reportId);
-  if (author.get('role') === 'moderator') await revokeRole(author.id);
+  if (author.id === moderator.uid) throw new Refusal('own-report', 'That report is your own.');
   await author.ref.set({ suspendedAt: new Date(), suspendedFor: reportId }, { merge: true });
   await setContributionsSuspended(author.id, true);
 }

@@ -4,13 +4,18 @@ import { fieldsOf } from '../runtime/firestore.js';
 import { WARM } from '../runtime/options.js';
 import { rescore } from './rescore.js';
 
-const versionsIn = ({ data }) => [data.before, data.after].map(fieldsOf).filter(Boolean);
+function rescoreOnWriteTo(collection, options) {
+  return onDocumentWritten(
+    { document: `${collection}/{id}`, retry: true, ...options },
+    async ({ data }) => {
+      const versions = [data.before, data.after].map(fieldsOf).filter(Boolean);
+      // A suspension or a deletion rescores all of a user's documents itself, in one go.
+      if (versions.some(({ suspended }) => suspended)) return;
+      await rescore({ [collection]: versions }, { mayWait: !data.before.exists });
+    },
+  );
+}
 
-export const rescoreOnVote = onDocumentWritten({ document: 'votes/{id}', retry: true }, (event) =>
-  rescore({ votes: versionsIn(event) }),
-);
+export const rescoreOnVote = rescoreOnWriteTo('votes');
 
-export const rescoreOnReport = onDocumentWritten(
-  { document: 'reports/{id}', retry: true, ...WARM },
-  (event) => rescore({ reports: versionsIn(event) }, { mayWait: !event.data.before.exists }),
-);
+export const rescoreOnReport = rescoreOnWriteTo('reports', WARM);

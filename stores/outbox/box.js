@@ -9,13 +9,12 @@ const REPORT_LIFETIME = 15 * MINUTE;
 
 export const EMPTY_BOX = { entries: [], notices: [] };
 
+/** Entries of one kind for one neighborhood, which have to arrive in order. */
+export const laneOf = ({ kind, payload }) => `${kind}:${payload.neighborhoodId}`;
+
 /** Votes and saves overwrite on the server too. A report that may be there already stays. */
 function isReplacedBy(newer, entry) {
-  return (
-    entry.kind === newer.kind &&
-    entry.payload.neighborhoodId === newer.payload.neighborhoodId &&
-    (entry.kind !== 'report' || !entry.mayHaveArrived)
-  );
+  return laneOf(entry) === laneOf(newer) && (entry.kind !== 'report' || !entry.mayHaveArrived);
 }
 
 export function withEntry(box, newer) {

@@ -3,7 +3,14 @@ import { noop } from 'es-toolkit';
 import { Refusal } from '../../functions/domain/Refusal.js';
 import { SECOND } from '../../functions/domain/time.js';
 import { backOff } from '../../utils/backOff.js';
-import { withDeparture, withEntry, withNotices, withoutExpired, withoutItem } from './box.js';
+import {
+  laneOf,
+  withDeparture,
+  withEntry,
+  withNotices,
+  withoutExpired,
+  withoutItem,
+} from './box.js';
 import { editBoxOnDisk } from './boxOnDisk.js';
 
 const FORM_PATIENCE = 3 * SECOND;
@@ -15,7 +22,7 @@ const QUEUED = { status: 'queued' };
  */
 export function createOutbox({ uid, storage, send, isOffline, onChange, onLateDelivery }) {
   const waitingForms = new Map();
-  const inFlight = new Set();
+  const busyLanes = new Set();
   let failures = 0;
   let retryTimer;
   let isClosed = false;
@@ -62,16 +69,16 @@ export function createOutbox({ uid, storage, send, isOffline, onChange, onLateDe
     if (!isClosed) retryTimer = setTimeout(flush, backOff(failures++));
   }
 
-  /** Entries go side by side, so one that hangs holds up no other. */
+  /** Lanes go side by side, so one that hangs holds up no other. */
   async function deliverAll() {
     const { entries } = await edit((box) => withoutExpired(box, Date.now()));
     if (entries.length > 0) retryLater();
-    const deliveries = entries
-      .filter(({ id }) => !inFlight.has(id))
-      .map((entry) => {
-        inFlight.add(entry.id);
-        return deliver(entry).finally(() => inFlight.delete(entry.id));
-      });
+    const deliveries = entries.map(async (entry) => {
+      const lane = laneOf(entry);
+      if (busyLanes.has(lane)) return;
+      busyLanes.add(lane);
+      await deliver(entry).finally(() => busyLanes.delete(lane));
+    });
     await Promise.all(deliveries);
   }
 

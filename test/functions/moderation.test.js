@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import {
   flagReport,
+  listModerators,
   listReports,
   listSuspensions,
   setAuthorSuspended,
@@ -78,4 +79,15 @@ test('a suspended account cannot write and counts nowhere, until it is restored'
   expect(await world.score()).toMatchObject({ voteCount: 2, liveReportCount: 1 });
   await call(submitReport, user, another());
   expect(await call(listSuspensions, moderator)).toEqual([]);
+});
+
+test('suspending a moderator stops them without showing who it was', async () => {
+  const author = await createUser('moderator');
+  const { id } = await call(submitReport, author, newReport());
+  const suspend = (caller) => call(setAuthorSuspended, caller, { id, isOn: true });
+  expect((await refusalOf(suspend(author))).reason).toBe('own-report');
+
+  await suspend(moderator);
+  expect(await call(listModerators, moderator)).toContain(author.email);
+  expect((await refusalOf(call(listReports, author))).reason).toBe('suspended');
 });

@@ -12,6 +12,7 @@ beforeEach(() =>
     'sponsors/showing': { active: true },
     'sponsors/resting': { active: false },
     'users/mod': CLAIM,
+    'users/suspended': { ...CLAIM, suspendedAt: new Date() },
     'users/revoked': { role: 'guardian' },
   }),
 );
@@ -27,7 +28,13 @@ test.each(['events/waiting', 'sponsors/resting'])(
     expect(await verdict(getDocs(collection(as('mod', CLAIM), path.split('/')[0])))).toBe(
       'allowed',
     );
-    for (const db of [signedOut(), as('bob'), as('revoked', CLAIM), as('mod')]) {
+    for (const db of [
+      signedOut(),
+      as('bob'),
+      as('revoked', CLAIM),
+      as('suspended', CLAIM),
+      as('mod'),
+    ]) {
       expect(await reads(db, path)).toBe('refused');
     }
   },

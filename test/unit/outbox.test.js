@@ -186,3 +186,14 @@ test('an outbox in format 1 opens whole', async () => {
     { version: 1, entries: [], notices: [notice] },
   ]);
 });
+
+test('a newer vote waits for the older one that is under way, and no other entry does', async () => {
+  const phone = await phoneWhoseNetworkIs('hanging');
+  await phone.submit('older', 'vote');
+  phone.network = 'working';
+  await phone.submit('newer', 'vote');
+  await phone.submit('other', 'vote', 'birchwood');
+  expect(phone.acknowledged).toEqual(['other']);
+  await phone.wait(MINUTE);
+  expect(phone.acknowledged).toEqual(['other', 'newer']);
+});

@@ -29,7 +29,12 @@ export const ROWS = [
   rowOf('Cedar', CEDAR_HILL.polygon),
 ];
 
-export const settle = (work) => act(async () => work?.());
+/** Does `work`, and lets what it has put off to the next tick happen too. */
+export const settle = (work) =>
+  act(async () => {
+    work?.();
+    await new Promise((resolve) => setTimeout(resolve));
+  });
 
 export async function tap(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
