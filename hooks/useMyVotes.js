@@ -1,4 +1,5 @@
 import { myVotesFeed } from '../stores/feeds/personalFeeds.js';
+import { waitingIn } from '../stores/outbox/box.js';
 import { useOutboxStore } from '../stores/outbox/outbox.js';
 import { usePhaseStore } from '../stores/phase.js';
 import useFeed from './useFeed.js';
@@ -11,10 +12,8 @@ export function useMyVotes() {
 
 /** My vote for a neighborhood, sent or waiting. Null if there is none, undefined if not known. */
 export function useMyVote(neighborhoodId) {
-  const isForIt = (vote) => vote.neighborhoodId === neighborhoodId;
   const { data: votes } = useMyVotes();
-  const waiting = useOutboxStore(({ entries }) =>
-    entries.find(({ kind, payload }) => kind === 'vote' && isForIt(payload)),
-  );
-  return waiting?.payload ?? (votes && (votes.find(isForIt) ?? null));
+  const waiting = useOutboxStore(({ entries }) => waitingIn(entries, 'vote', neighborhoodId));
+  const sent = votes && (votes.find((vote) => vote.neighborhoodId === neighborhoodId) ?? null);
+  return waiting?.payload ?? sent;
 }

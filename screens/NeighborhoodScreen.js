@@ -40,6 +40,7 @@ export default function NeighborhoodScreen({ route }) {
   if (!row.data) return <AbsentFrame thing="neighborhood" feed={row} />;
 
   const { neighborhood, standing, rank } = row.data;
+  const recapCard = recap && <RecapCard title={`Halloween ${recap.year}`} recap={recap} />;
   return (
     <Frame
       eyebrow={rankText(rank, phase)}
@@ -60,10 +61,11 @@ export default function NeighborhoodScreen({ route }) {
             <Alternatives neighborhood={neighborhood} onChoose={openNeighborhood} />
           </Card>
         )}
+        {phase !== 'live' && recapCard}
         {detail && <BreakdownCard summary={detail.summary} />}
         {detail?.quarters.length > 0 && <NightChart quarters={detail.quarters} />}
         {detail && <GoodToKnow votes={detail.summary.votes} ownTags={standing.tags} />}
-        {recap && <RecapCard title={`Halloween ${recap.year}`} recap={recap} />}
+        {phase === 'live' && recapCard}
         {detail ? (
           <LatestReports reports={detail.latestReports} />
         ) : (

@@ -7,7 +7,7 @@ import ReportFields from '../components/neighborhood/ReportFields.js';
 import Caption from '../components/ui/Caption.js';
 import { REPORT_QUESTIONS, reportFormSchema } from '../functions/domain/report.js';
 import useEditor from '../hooks/useEditor.js';
-import useReportBlock from '../hooks/useReportBlock.js';
+import useReportWarning from '../hooks/useReportWarning.js';
 import useReturnToDetail from '../hooks/useReturnToDetail.js';
 import { contribute } from '../stores/outbox/contribute.js';
 import { unanswered } from '../utils/unanswered.js';
@@ -23,7 +23,7 @@ export default function ReportFormScreen({ route }) {
     save: (report) => contribute('report', report),
     leave: useReturnToDetail(),
   });
-  const block = useReportBlock(useWatch({ control: form.control, name: 'neighborhoodId' }));
+  const warning = useReportWarning(useWatch({ control: form.control, name: 'neighborhoodId' }));
 
   return (
     <NeighborhoodFormFrame
@@ -37,7 +37,7 @@ export default function ReportFormScreen({ route }) {
         </SubmitButton>
       }
     >
-      {block && !form.formState.isSubmitting && <Banner icon="hourglass" title={block} />}
+      {warning && !form.formState.isSubmitting && <Banner icon="hourglass" title={warning} />}
       <ReportFields form={form} />
     </NeighborhoodFormFrame>
   );

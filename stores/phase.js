@@ -8,13 +8,20 @@ import { clockNow, tickClock, useClockStore } from './clock.js';
 import { useFeedStore } from './feeds/feedStore.js';
 
 function currentPhase() {
-  const published = useFeedStore.getState().board?.data?.season;
+  const board = useFeedStore.getState().board?.data;
   const now = clockNow();
-  const season = pickSeason(published ? [published] : [], now);
-  return { season, phase: phaseAt(season, now) };
+  const season = pickSeason(board?.season ? [board.season] : [], now);
+  return { season, phase: phaseAt(season, now), isKnown: Boolean(board) };
 }
 
-const withText = ({ season, phase }) => ({ season, phase, text: phaseText(season, phase) });
+/** Until a board has been seen, the season is only the usual one, and is not stated as fact. */
+function withText(current) {
+  const text = phaseText(current.season, current.phase);
+  return {
+    ...current,
+    text: current.isKnown ? text : { ...text, status: 'Knox County', occasion: '' },
+  };
+}
 
 export const usePhaseStore = create(() => withText(currentPhase()));
 
@@ -26,9 +33,9 @@ export function startPhase() {
   let timer;
 
   function update() {
-    const { season, phase } = usePhaseStore.getState();
+    const { text, ...shown } = usePhaseStore.getState();
     const current = currentPhase();
-    if (!isEqual(current, { season, phase })) usePhaseStore.setState(withText(current));
+    if (!isEqual(current, shown)) usePhaseStore.setState(withText(current));
 
     const now = clockNow();
     clearTimeout(timer);

@@ -2,7 +2,7 @@ import { countBy } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { nameKey, nameOf } from '../functions/domain/geojson.js';
-import { neighborhoodNameSchema } from '../functions/domain/neighborhood.js';
+import { isAboutTheSamePlace, neighborhoodNameSchema } from '../functions/domain/neighborhood.js';
 
 const skipped = (reason) => ({ status: 'skipped', reason });
 
@@ -21,8 +21,10 @@ function verdictOn(feature, name, { byId, byName, byOutline }) {
 
   // Porchglow's own export carries ids, which outlast a change of name.
   const namesake = byName.get(nameKey(name));
-  const target = byId.get(feature.properties.id) ?? namesake;
-  if (namesake && namesake !== target) return skipped('Another neighborhood has this name.');
+  const isNear = namesake && isAboutTheSamePlace(namesake, feature.polygon);
+  const target = byId.get(feature.properties.id) ?? (isNear ? namesake : null);
+  if (namesake && namesake !== target)
+    return skipped('A neighborhood somewhere else has this name. Rename this one to add it.');
   if (target) return { status: 'update', id: target.id };
 
   const twin = byOutline.get(JSON.stringify(feature.polygon));

@@ -1,4 +1,5 @@
 import { useClockStore } from '../../stores/clock.js';
+import { useIsLive } from '../../stores/phase.js';
 import { counted, dotted } from '../../utils/text/phrases.js';
 import { CONFIDENCE_TEXT } from '../../utils/text/standingText.js';
 import { agoText } from '../../utils/text/timeText.js';
@@ -9,16 +10,18 @@ import Type from '../ui/Type.js';
 
 export default function StandingCard({ standing, reportCount }) {
   const { score, confidence, voteCount, lastReportAt } = standing;
-  const ago = useClockStore(({ now }) => lastReportAt && agoText(lastReportAt, now));
+  // Outside the night, the score rests on votes alone.
+  const isLive = useIsLive();
+  const ago = useClockStore(({ now }) => isLive && lastReportAt && agoText(lastReportAt, now));
   const evidence = dotted(
-    reportCount && counted(reportCount, 'report'),
+    isLive && reportCount && counted(reportCount, 'report'),
     voteCount && counted(voteCount, 'vote'),
   );
   return (
     <MediaCard leading={<ScoreTile score={score} isLarge />}>
       <Type kind="heading">{CONFIDENCE_TEXT[confidence]}</Type>
       <Type kind="meta" tone="muted">
-        {evidence || 'No votes or reports yet'}
+        {evidence || (isLive ? 'No votes or reports yet' : 'No votes')}
         {ago && `\nLast report ${ago}`}
       </Type>
       <StandingPills standing={standing} />

@@ -6,7 +6,7 @@ export const TROUBLE = {
   offline: {
     icon: 'cloud-offline',
     title: 'No connection',
-    message: "This hasn't been saved on your phone yet. It will load as soon as there's signal.",
+    message: "This will load as soon as there's signal.",
   },
   failed: {
     icon: 'alert-circle',

@@ -17,7 +17,7 @@ export default function AbsentFrame({ thing, feed }) {
           <EmptyState
             drawing="ghost"
             title={`We can't find that ${thing}`}
-            message="It may be over, or it may have been taken down."
+            message="It isn't listed anymore, or the link is wrong."
             action={{ title: 'Look around', onPress: () => navigation.popTo('Home') }}
           />
         ) : (

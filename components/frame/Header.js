@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
 import useBackButton from '../../hooks/useBackButton.js';
+import useHasLargeText from '../../hooks/useHasLargeText.js';
 import usePalette from '../../hooks/usePalette.js';
 import Glow from '../art/Glow.js';
 import Icon from '../ui/Icon.js';
@@ -25,6 +26,7 @@ export default function Header({ eyebrow, title, titleAction, exit, onExit, acti
   const palette = usePalette();
   const paddingTop = useSafeAreaInsets().top + SPACE.md;
   useBackButton(onExit);
+  const eyebrowLines = useHasLargeText() ? 2 : 1;
   const Titles = titleAction ? Touchable : View;
 
   return (
@@ -32,7 +34,7 @@ export default function Header({ eyebrow, title, titleAction, exit, onExit, acti
       <Glow style={styles.glow} />
       {exit && <RoundButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />}
       <Titles style={styles.titles} {...titleAction}>
-        <Type kind="meta" tone="onHeaderMuted" numberOfLines={3}>
+        <Type kind="meta" tone="onHeaderMuted" numberOfLines={eyebrowLines}>
           {eyebrow}
         </Type>
         <Row gap="xs">

@@ -3,6 +3,8 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import { FootRoomContext } from '../../contexts/FootRoomContext.js';
+import { RevealContext } from '../../contexts/RevealContext.js';
+import useReveal from '../../hooks/useReveal.js';
 import EmptyState from '../feedback/EmptyState.js';
 import FeedState from '../feedback/FeedState.js';
 
@@ -15,9 +17,10 @@ function useScrolling() {
 
 /** A frame's scrolling body. */
 export default function Page({ children }) {
+  const [scrollRef, reveal] = useReveal();
   return (
-    <ScrollView tabIndex={0} {...useScrolling()}>
-      {children}
+    <ScrollView ref={scrollRef} tabIndex={0} {...useScrolling()}>
+      <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>
   );
 }

@@ -18,8 +18,8 @@ const FORMS = {
 export default function RaisedButton() {
   const palette = usePalette();
   const navigate = useSignedInNavigate();
-  const { phase, text } = usePhaseStore();
-  const form = FORMS[phase];
+  const { phase, text, isKnown } = usePhaseStore();
+  const form = FORMS[isKnown ? phase : 'live'];
 
   function handlePress() {
     if (form) {
@@ -36,7 +36,12 @@ export default function RaisedButton() {
     boxShadow: form ? `0 2px 18px ${translucent(palette.accent, 0.4)}` : undefined,
   };
   return (
-    <Touchable label={form?.title ?? text.occasion} onPress={handlePress} style={styles.button}>
+    <Touchable
+      label={form?.title ?? text.occasion}
+      isDisabled={!isKnown}
+      onPress={handlePress}
+      style={styles.button}
+    >
       <View style={[styles.disc, colors]}>
         <Icon name={form?.icon ?? 'hourglass'} size={26} tone={form ? 'onAccent' : 'text'} />
       </View>

@@ -17,14 +17,16 @@ export default function Legend() {
       wraps
       style={[styles.legend, { backgroundColor: palette.card }]}
     >
-      {Object.values(BANDS).map(({ word, color }) => (
-        <Row key={word} gap="xs">
-          <View
-            style={[styles.dot, { backgroundColor: color, borderColor: color ?? palette.muted }]}
-          />
-          <Type kind="tiny">{word}</Type>
-        </Row>
-      ))}
+      {[...Object.values(BANDS), { word: 'Low candy', color: palette.runningLow }].map(
+        ({ word, color }) => (
+          <Row key={word} gap="xs">
+            <View
+              style={[styles.dot, { backgroundColor: color, borderColor: color ?? palette.muted }]}
+            />
+            <Type kind="tiny">{word}</Type>
+          </Row>
+        ),
+      )}
     </Row>
   );
 }

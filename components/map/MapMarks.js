@@ -9,6 +9,12 @@ import { placeMarks } from '../../utils/map/placeMarks.js';
 import ListingPin from './ListingPin.js';
 import NeighborhoodLabel from './NeighborhoodLabel.js';
 
+/** The legend at the top left, and the round buttons at the bottom right. */
+const controlsOver = ({ width, height }) => [
+  { x: 180, y: 35, width: 360, height: 70 },
+  { x: width - 38, y: height - 50, width: 44, height: 100 },
+];
+
 /** Everything that stands on the home map, in a steady order so that no native view moves. */
 export default function MapMarks({ view, onZoom }) {
   const openNeighborhood = useOpenNeighborhood();
@@ -20,14 +26,14 @@ export default function MapMarks({ view, onZoom }) {
     [events, sponsors],
   );
   const { labels, pins } = useMemo(
-    () => placeMarks(ranked, pinIndexes, view),
+    () => placeMarks(ranked, pinIndexes, view, controlsOver(view)),
     [ranked, pinIndexes, view],
   );
 
   return (
     <>
       {sortBy(labels, [({ row }) => row.neighborhood.id]).map(
-        ({ row: { neighborhood, standing }, form }) => (
+        ({ row: { neighborhood, standing }, form, point }) => (
           <NeighborhoodLabel
             key={neighborhood.id}
             neighborhood={neighborhood}
@@ -35,6 +41,7 @@ export default function MapMarks({ view, onZoom }) {
             runningLow={standing.runningLow}
             onChoose={openNeighborhood}
             {...form}
+            {...point}
           />
         ),
       )}

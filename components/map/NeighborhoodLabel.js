@@ -10,7 +10,9 @@ import Pill from '../ui/Pill.js';
 const ALARM = { kind: 'alarm', icon: 'alert-circle' };
 
 function NeighborhoodLabel({
-  neighborhood: { id, name, centroid },
+  neighborhood: { id, name },
+  lat,
+  lng,
   score,
   runningLow,
   showsName,
@@ -24,7 +26,7 @@ function NeighborhoodLabel({
   const label = spoken(name, scoreText(score), runningLow && lowText);
   const scoreLook = runningLow && !spellsOutLow ? ALARM : { kind: 'page' };
   return (
-    <map.Pin point={centroid} label={label} onPress={() => onChoose(id)}>
+    <map.Pin point={{ lat, lng }} label={label} onPress={() => onChoose(id)}>
       <View collapsable={false} style={[styles.label, { width, height }]}>
         {score !== null && <Pill isFixed text={score} {...scoreLook} />}
         {showsName && <Pill isFixed kind="page" text={name} />}

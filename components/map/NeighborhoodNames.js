@@ -13,13 +13,14 @@ export default function NeighborhoodNames({ view, onPress }) {
     return placeMarks(rows, [], view).labels;
   }, [neighborhoods, view]);
 
-  return labels.map(({ row: { neighborhood }, form }) => (
+  return labels.map(({ row: { neighborhood }, form, point }) => (
     <NeighborhoodLabel
       key={neighborhood.id}
       neighborhood={neighborhood}
       score={null}
-      onChoose={() => onPress(neighborhood.centroid)}
+      onChoose={() => onPress(point)}
       {...form}
+      {...point}
     />
   ));
 }

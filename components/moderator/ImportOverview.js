@@ -1,6 +1,7 @@
 import { countBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { nameOf } from '../../functions/domain/geojson.js';
 import { boundsOf } from '../../functions/domain/outline.js';
 import { joinBounds } from '../../utils/map/geography.js';
 import { dotted } from '../../utils/text/phrases.js';
@@ -38,7 +39,7 @@ export default function ImportOverview({ reading, rows, nameProperty, onNameProp
               <Chip
                 key={property}
                 role="radio"
-                label={property}
+                label={`${property}: ${nameOf(neighborhoods[0], property).slice(0, 20)}`}
                 isOn={property === nameProperty}
                 onPress={() => onNameProperty(property)}
               />

@@ -1,18 +1,33 @@
+import { sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
 import { useRanked } from '../../hooks/useCounty.js';
+import { kilometersBetween } from '../../utils/map/geography.js';
 import { searchByName } from '../../utils/nameSearch.js';
 import SearchBox from '../forms/SearchBox.js';
 import { ListPage } from '../frame/Page.js';
 import { NO_COVERAGE, NO_MATCH } from './emptyStates.js';
 import RankedCard from './RankedCard.js';
 
-export default function NeighborhoodFinder({ onChoose }) {
+function nearestFirst(ranked, origin) {
+  const measured = ranked.map((row) => ({
+    row,
+    away: kilometersBetween(origin, row.neighborhood.centroid),
+  }));
+  return sortBy(measured, ['away']).map(({ row }) => row);
+}
+
+/** Lists by rank, or by nearness if there is an `origin`. */
+export default function NeighborhoodFinder({ origin, onChoose }) {
   const [query, setQuery] = useState('');
   const { data: ranked, status } = useRanked();
+  const rows = useMemo(
+    () => (ranked && origin ? nearestFirst(ranked, origin) : ranked),
+    [ranked, origin],
+  );
   const data = useMemo(
-    () => ranked && searchByName(ranked, query, (row) => row.neighborhood),
-    [ranked, query],
+    () => rows && searchByName(rows, query, (row) => row.neighborhood),
+    [rows, query],
   );
   return (
     <>

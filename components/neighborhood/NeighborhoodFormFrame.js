@@ -9,7 +9,7 @@ import NeighborhoodFinder from './NeighborhoodFinder.js';
 /** The frame of a form about one neighborhood. Its title names it, and opens the picker. */
 export default function NeighborhoodFormFrame({ form, eyebrow, footer, children }) {
   const { field } = useController({ control: form.control, name: 'neighborhoodId' });
-  const name = useRankedRow(field.value).data?.neighborhood.name;
+  const { name, centroid } = useRankedRow(field.value).data?.neighborhood ?? {};
   const [wantsAnother, setWantsAnother] = useState(false);
   const isPicking = wantsAnother || !name;
 
@@ -18,21 +18,26 @@ export default function NeighborhoodFormFrame({ form, eyebrow, footer, children 
     setWantsAnother(false);
   }
 
+  const question = isPicking ? 'Which neighborhood?' : eyebrow;
   const titleAction = name && {
-    label: `${eyebrow} ${name}, ${isPicking ? 'keep' : 'change'} neighborhood`,
+    label: `${question} ${name}, ${isPicking ? 'keep' : 'change'} neighborhood`,
     onPress: () => setWantsAnother(!isPicking),
   };
   return (
     <Frame
       exit={wantsAnother ? 'back' : 'close'}
       onExit={wantsAnother ? () => setWantsAnother(false) : undefined}
-      eyebrow={eyebrow}
+      eyebrow={question}
       title={name ?? 'Pick a neighborhood'}
       titleAction={titleAction}
       hasBanners={false}
       footer={!isPicking && footer}
     >
-      {isPicking ? <NeighborhoodFinder onChoose={pick} /> : <Page>{children}</Page>}
+      {isPicking ? (
+        <NeighborhoodFinder origin={centroid} onChoose={pick} />
+      ) : (
+        <Page>{children}</Page>
+      )}
     </Frame>
   );
 }

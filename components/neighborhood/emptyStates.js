@@ -1,7 +1,7 @@
 export const NO_COVERAGE = {
   drawing: 'map',
   title: 'Coverage coming soon',
-  message: "We're still putting neighborhoods on the map. Check back before Halloween.",
+  message: "We're still putting neighborhoods on the map. Check back soon.",
 };
 
 export const NO_MATCH = {

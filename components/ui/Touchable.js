@@ -1,5 +1,19 @@
 import { Pressable, StyleSheet } from 'react-native';
 
+const DOUBLE_TAP = { millis: 300, points: 24 };
+let lastTap = {};
+
+/** The second half of a double tap must not press whatever has just appeared under the finger. */
+function isStrayTap(label, { pageX, pageY } = {}) {
+  const earlier = lastTap;
+  lastTap = { label, pageX, pageY, at: Date.now() };
+  return (
+    label !== earlier.label &&
+    lastTap.at - earlier.at < DOUBLE_TAP.millis &&
+    Math.hypot(pageX - earlier.pageX, pageY - earlier.pageY) < DOUBLE_TAP.points
+  );
+}
+
 /**
  * What every control is built on: it has a role, and shows that it is pressed or off.
  * Without a `label`, its content names it.
@@ -10,7 +24,7 @@ export default function Touchable({ label, isDisabled = false, onPress, style, .
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(label, event?.nativeEvent) || onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...props}
     />

@@ -5,6 +5,11 @@
   min-width: 0;
 }
 
+/* A phone breaks a long link by itself. */
+[role='dialog'] [dir] {
+  overflow-wrap: anywhere;
+}
+
 .panel {
   display: none;
 }

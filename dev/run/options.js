@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
@@ -14,9 +15,12 @@ const FLAGS = {
   lan: { type: 'boolean' },
 };
 
+const USAGE = 'The flags are --phase NAME, --empty, --neighborhoods FILE and --lan.';
+
 async function neighborhoodsFor({ empty, neighborhoods: file }) {
   if (empty && file) throw new Error('Choose either --empty or --neighborhoods.');
   if (!file) return empty ? [] : sampleNeighborhoods();
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   const { neighborhoods, problems } = readNeighborhoods(await readFile(file, 'utf8'));
   if (neighborhoods.length === 0) throw new Error(`${file}: ${problems[0].message}`);
   problems.forEach(({ message }) => console.warn(`${file}: ${message}`));
@@ -41,6 +45,8 @@ export async function readOptions() {
       lanAddress: values.lan && findLanAddress(),
     };
   } catch (error) {
-    throw new SetupProblem(error.message);
+    throw new SetupProblem(
+      error.code?.startsWith('ERR_PARSE_ARGS') ? `${error.message}. ${USAGE}` : error.message,
+    );
   }
 }

@@ -52,6 +52,9 @@ async function bringToLife({ phase, neighborhoods }) {
     .filter((each) => each.__endpoint.scheduleTrigger)
     .forEach((schedule) => repeat(() => schedule.run(), 5));
   repeat(world.trickle, 30);
+  // The emulator starts a function on its first use, which would slow somebody's first report.
+  const submitUrl = `http://127.0.0.1:${stack.ports.functions}/${stack.projectId}/us-central1/submitReport`;
+  await Promise.all([world.trickle(), fetch(submitUrl, { method: 'OPTIONS' })]);
   servePhaseSwitch(world);
 
   await retry(() => fetch(appUrl), { delay: 500, retries: 600 });

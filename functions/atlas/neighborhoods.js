@@ -3,39 +3,42 @@ import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 
 import { MOST_NEIGHBORHOODS, nameKey } from '../domain/geojson.js';
-import { checkedOutlineOf } from '../domain/neighborhood.js';
+import { checkedOutlineOf, isAboutTheSamePlace } from '../domain/neighborhood.js';
 import { Refusal } from '../domain/Refusal.js';
 import { db } from '../runtime/firestore.js';
 import { retryLostRaces, writeIfUnchanged } from '../runtime/optimistic.js';
 import { neighborhoodDocument } from './neighborhoodDocument.js';
 
-/** Without an id, a neighborhood updates the one of its name. So importing twice adds nothing. */
+/** Without an id, a neighborhood updates the one of its name and place, so a retry adds nothing. */
 function assignIds(neighborhoods, storedDocs) {
-  const idsByName = new Map(storedDocs.map((doc) => [nameKey(doc.get('name')), doc.id]));
-  const assigned = new Set();
-  return neighborhoods.map((neighborhood) => {
-    const key = nameKey(neighborhood.name);
-    const id = neighborhood.id ?? idsByName.get(key) ?? randomUUID();
-    if (assigned.has(id) || (idsByName.get(key) ?? id) !== id) {
-      throw new Refusal('invalid', `There's already a neighborhood named ${neighborhood.name}.`);
+  const byName = new Map(storedDocs.map((doc) => [nameKey(doc.get('name')), doc]));
+  const used = new Set();
+  return neighborhoods.map(({ id: givenId, name, polygon }) => {
+    const key = nameKey(name);
+    const namesake = byName.get(key);
+    const isNear = namesake && isAboutTheSamePlace(namesake.data(), polygon);
+    const id = givenId ?? (isNear ? namesake.id : randomUUID());
+    if (used.has(key) || used.has(`#${id}`) || (namesake && namesake.id !== id)) {
+      throw new Refusal('invalid', `There's already a neighborhood named ${name}.`);
     }
-    idsByName.set(key, id);
-    assigned.add(id);
+    used.add(key).add(`#${id}`);
     return id;
   });
 }
 
 /** Adds and updates neighborhoods, all or none. Resolves to their ids. */
 export function storeNeighborhoods({ neighborhoods, allowsOutsideCounty }) {
-  const documents = neighborhoods.map((each) =>
-    neighborhoodDocument({ ...each, polygon: checkedOutlineOf(each, allowsOutsideCounty) }),
-  );
+  const checked = neighborhoods.map((each) => ({
+    ...each,
+    polygon: checkedOutlineOf(each, allowsOutsideCounty),
+  }));
+  const documents = checked.map(neighborhoodDocument);
 
   return retryLostRaces(async () => {
     // Every save rewrites this document, so two at once cannot both add the same name.
     const turn = await db.doc('internal/neighborhoodNames').get();
-    const { docs } = await db.collection('neighborhoods').select('name').get();
-    const ids = assignIds(neighborhoods, docs);
+    const { docs } = await db.collection('neighborhoods').select('name', 'centroid').get();
+    const ids = assignIds(checked, docs);
     const storedIds = new Set(docs.map((doc) => doc.id));
     if (new Set([...storedIds, ...ids]).size > MOST_NEIGHBORHOODS) {
       const most = MOST_NEIGHBORHOODS.toLocaleString('en-US');

@@ -19,6 +19,11 @@ const SHORTENED_WORD = /\b([a-z]|[ns][ew]|st|mt|dr|jr)\./gi;
 const NUMBER_IN_CONTEXT =
   /(?:\b([a-z]+)[ -])?\b(\d{1,5})(?:(?:-?[a-c])?\s+|(?=[a-z]{3}))(?=((?:(?:[a-z][a-z'’&]*|\d+(?:st|nd|rd|th))\b(?:-|\s*)){1,6}))/gi;
 
+// "house #1412", "the house at 812": a house's number with no street after it.
+const NUMBERED_HOUSE =
+  /\b(?:house|home|address)\s*(?:(?:#|number|no\.?)\s*\d|(?:at|is)?\s*(\d{3,5})\b)/gi;
+const WHAT_A_HOUSE_DOES = /^(?:has|gives|on)\b/i;
+
 const CAPITALIZED = /^[A-Z](?![A-Z])/;
 const CONTRACTION = /['’](?:[dmst]|ll|re|ve)\b/g;
 const DIRECTION = /^(?:[nsew]|[ns][ew]|(?:north|south|east|west)(?:bound)?)$/;
@@ -34,8 +39,14 @@ export function containsAddress(text) {
     .replace(PRICE_TIME_OR_RATING, ';')
     .replace(HUNDRED_GRAND, ';')
     .replace(SHORTENED_WORD, '$1 ');
-  return [...plain.matchAll(NUMBER_IN_CONTEXT)].some(([, before = '', number, after]) =>
-    isHouseNumber(before.toLowerCase(), Number(number), after),
+  const namesHouse = [...plain.matchAll(NUMBERED_HOUSE)].some(
+    ([, number]) => !ROUND_CLOCK_OR_YEAR.test(number),
+  );
+  return (
+    namesHouse ||
+    [...plain.matchAll(NUMBER_IN_CONTEXT)].some(([, before = '', number, after]) =>
+      isHouseNumber(before.toLowerCase(), Number(number), after),
+    )
   );
 }
 
@@ -43,7 +54,10 @@ export function containsAddress(text) {
 function isHouseNumber(before, number, after) {
   const name = possibleStreetName(after);
   const [first, ...rest] = name;
-  if (!first || COUNTED_WORDS.has(first) || NUMBER_LABELS.has(before)) return false;
+  const isOddAmount = number >= 100 && !ROUND_CLOCK_OR_YEAR.test(number);
+  if (NUMBER_LABELS.has(before)) return false;
+  if (isOddAmount && !AMOUNT_LEADS.has(before) && WHAT_A_HOUSE_DOES.test(after)) return true;
+  if (!first || COUNTED_WORDS.has(first)) return false;
   if (rest.some((word) => STREET_WORDS.has(word))) return true;
 
   const signsOfAmount = [
@@ -52,8 +66,7 @@ function isHouseNumber(before, number, after) {
     number === 1 || name.slice(0, 3).some((word) => PLURAL.test(word)),
   ].filter(Boolean);
   // Few people count to 1408, or give a capital letter to what they saw hundreds of.
-  const isUnlikelyAmount =
-    number >= 100 && (CAPITALIZED.test(after) || !ROUND_CLOCK_OR_YEAR.test(number));
+  const isUnlikelyAmount = isOddAmount || (number >= 100 && CAPITALIZED.test(after));
   return signsOfAmount.length < (isUnlikelyAmount ? 2 : 1);
 }
 

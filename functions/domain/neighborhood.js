@@ -2,10 +2,12 @@ import * as v from 'valibot';
 
 import { cleanOutline, LONGEST_NAME, tidyName } from './geojson.js';
 import { isOutsideCounty } from './knoxCounty.js';
+import { boundsOf } from './outline.js';
 import { Refusal } from './Refusal.js';
 import { exactly, neighborhoodIdSchema, yesOrNoSchema } from './schemas.js';
 
 export const MOST_PER_SAVE = 400;
+const SAME_PLACE_DEGREES = 0.01;
 
 export const neighborhoodNameSchema = v.pipe(
   v.string('Please give it a name.'),
@@ -28,6 +30,12 @@ export const neighborhoodBatchSchema = exactly({
   ),
   allowsOutsideCounty: v.nullish(yesOrNoSchema, false),
 });
+
+/** Whether an outline could be a new version of the neighborhood, and not a namesake elsewhere. */
+export function isAboutTheSamePlace({ centroid: { lat, lng } }, outline) {
+  const { west, south, east, north } = boundsOf(outline);
+  return Math.max(west - lng, lng - east, south - lat, lat - north) < SAME_PLACE_DEGREES;
+}
 
 /** The neighborhood's clean outline. A refusal says which neighborhood it is about. */
 export function checkedOutlineOf({ name, polygon }, allowsOutsideCounty) {

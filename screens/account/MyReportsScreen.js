@@ -3,6 +3,7 @@ import { orderBy } from 'es-toolkit';
 import MyReport from '../../components/account/MyReport.js';
 import Frame from '../../components/frame/Frame.js';
 import { ListPage } from '../../components/frame/Page.js';
+import WaitingEntries from '../../components/outbox/WaitingEntries.js';
 import useMyReports from '../../hooks/useMyReports.js';
 
 const NONE_YET = {
@@ -14,9 +15,10 @@ const NONE_YET = {
 export default function MyReportsScreen() {
   const { data, status } = useMyReports();
   return (
-    <Frame eyebrow="Only you see these together" title="My reports">
+    <Frame eyebrow="Nobody else knows they are yours" title="My reports">
       <ListPage
         feed={{ data: data && orderBy(data, ['createdAt'], ['desc']), status }}
+        header={<WaitingEntries kinds={['report']} />}
         empty={NONE_YET}
         renderItem={({ item }) => <MyReport report={item} />}
       />

@@ -1,6 +1,7 @@
 import Banner from '../../components/feedback/Banner.js';
 import Frame from '../../components/frame/Frame.js';
 import { ListPage } from '../../components/frame/Page.js';
+import WaitingEntries from '../../components/outbox/WaitingEntries.js';
 import Button from '../../components/ui/Button.js';
 import MenuRow from '../../components/ui/MenuRow.js';
 import { QUESTIONS } from '../../constants/questions.js';
@@ -37,7 +38,12 @@ export default function MyVotesScreen({ navigation }) {
     <Frame eyebrow={`Halloween ${season.year}`} title="My votes">
       <ListPage
         feed={useMyVotes()}
-        header={isOpen ? null : <Banner icon="hourglass" title={text.noVoting} />}
+        header={
+          <>
+            {!isOpen && <Banner icon="hourglass" title={text.noVoting} />}
+            <WaitingEntries kinds={['vote']} />
+          </>
+        }
         empty={{
           drawing: 'porch',
           title: 'No votes yet',

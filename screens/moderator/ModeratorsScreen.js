@@ -41,7 +41,7 @@ export default function ModeratorsScreen() {
       <Page>
         <EmailField
           form={form}
-          hint="Ask them to sign up first, and which email they used."
+          hint="Use the email that they signed up with."
           autoComplete="off"
           onSubmitEditing={submit}
         />

@@ -12,6 +12,12 @@ export const EMPTY_BOX = { entries: [], notices: [] };
 /** Entries of one kind for one neighborhood, which have to arrive in order. */
 export const laneOf = ({ kind, payload }) => `${kind}:${payload.neighborhoodId}`;
 
+export function waitingIn(entries, kind, neighborhoodId) {
+  return entries.find(
+    (entry) => entry.kind === kind && entry.payload.neighborhoodId === neighborhoodId,
+  );
+}
+
 /** Votes and saves overwrite on the server too. A report that may be there already stays. */
 function isReplacedBy(newer, entry) {
   return laneOf(entry) === laneOf(newer) && (entry.kind !== 'report' || !entry.mayHaveArrived);

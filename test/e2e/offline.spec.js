@@ -9,7 +9,7 @@ import { expect, test } from './support/test.js';
 
 const ASHWOOD = '/neighborhood/ashwood';
 const SUBMIT = '**/submitReport';
-const WAITING = 'Your report for Ashwood is waiting for signal';
+const WAITING = 'Your report for Ashwood is waiting to be sent';
 
 async function openDetail(openPhone, options) {
   const phone = await openPhone({ path: ASHWOOD, user: await createUser(), ...options });
@@ -78,7 +78,7 @@ test.describe('on a bad network', { tag: '@offline' }, () => {
       await expect(phone.text('Vote queued')).toBeVisible();
     }
     await phone.open();
-    await phone.tap('Account', 'Cancel vote for Birchwood');
+    await phone.tap('Account', 'Cancel vote for Birchwood', 'Throw it away');
     await setAirplaneMode(phone, false);
 
     await expect(phone.text('Your vote for Ashwood is in.')).toBeVisible();

@@ -64,10 +64,11 @@ test('acceptance check 8: a note with an address is blocked', async ({ openPhone
   await createWorld('live');
   const phone = await openPhone({ path: ASHWOOD, user: await createUser() });
   await phone.tap('Report now');
+  await phone.page.setViewportSize({ width: 320, height: 568 });
   await phone.fillReport(5);
   await phone.fill({ 'Note (optional)': '123 Elm Street has full bars' });
   await phone.tap('Send report');
-  await expect(phone.text("Please don't include house addresses.")).toBeVisible();
+  await expect(phone.text("Please don't include house addresses.")).toBeInViewport({ ratio: 1 });
   expect(await readAll('reports')).toEqual([]);
 
   await phone.fill({ 'Note (optional)': '<b>Full bars</b> & more' });

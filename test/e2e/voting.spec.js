@@ -82,3 +82,12 @@ test('Vote leads a newcomer through sign-up and on to the form', async ({ openPh
   await expect(phone.button(/Ashwood, change neighborhood/)).toBeVisible();
   await expect.poll(() => readAll('users')).toMatchObject([{ isAdultConfirmed: true }]);
 });
+
+test("a double tap does not press the next screen's button", async ({ openPhone }) => {
+  const phone = await openPhone({ isNew: true });
+  await phone.page.clock.setFixedTime(Date.now());
+  await phone.button(/18 or older/).dblclick();
+  await phone.page.clock.setFixedTime(Date.now() + 1000);
+  await phone.tap('Not now');
+  await expect(phone.role('region', 'Map')).toBeVisible();
+});

@@ -34,11 +34,11 @@ test('an update keeps the id, the votes and whether it is on the map', async () 
   await world.addVotes(ballot(5));
   await call(setNeighborhoodActive, moderator, { id: 'ashwood', isOn: false });
   const { createdAt } = await read('neighborhoods/ashwood');
-  await save([{ name: ' ASHWOOD ', polygon: square(0, 0.1) }]);
+  await save([{ name: ' ASHWOOD ', polygon: square(0, 0.01) }]);
 
   expect(await read('neighborhoods/ashwood')).toMatchObject({
     name: 'ASHWOOD',
-    centroid: { lat: expect.closeTo(36.06) },
+    centroid: { lat: expect.closeTo(35.97) },
     active: false,
     createdAt,
   });
@@ -52,6 +52,7 @@ test('a batch with one bad neighborhood stores none, and says which and why', as
       { id: 'ashwood', name: 'Birchwood', polygon: square() },
       'already a neighborhood named Birchwood',
     ],
+    [{ name: 'Ashwood', polygon: square(0, 0.1) }, 'already a neighborhood named Ashwood'],
     [{ name: 'One House', polygon: square(0, 0, 0.0002) }, /^One House: .*house/],
     [
       { name: 'Nashville', polygon: square(-2.8) },

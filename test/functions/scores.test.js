@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { WriteBatch } from 'firebase-admin/firestore';
 
 import { rescoreOnReport, rescoreOnVote, submitReport, tickScores } from '../../functions/index.js';
 import { db } from '../../functions/runtime/firestore.js';
@@ -128,4 +129,18 @@ test('in a flood, new reports are shown in batches, but a badge or a removal nev
   expect(await shownCount()).toBe(53);
   await rescoreOnReport.run(await eventOf(`reports/${first}`, (ref) => ref.delete()));
   await expectThePlainScore();
+});
+
+test('an instance that read first and writes last cannot bring back an old score', async () => {
+  const [id] = await world.addReports(answers(5));
+  const subject = { season: world.season.year, neighborhoodId: 'ashwood' };
+  const { commit } = WriteBatch.prototype;
+  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementationOnce(async function overtaken() {
+    await db.doc(`reports/${id}`).update({ hidden: true });
+    await refreshScore(subject);
+    return commit.call(this);
+  });
+
+  await refreshScore(subject);
+  expect((await world.score()).score).toBeNull();
 });

@@ -28,6 +28,8 @@ export default class Phone {
     return new Phone(page);
   }
 
+  #lastSpot = [];
+
   constructor(page) {
     this.page = page;
   }
@@ -52,11 +54,22 @@ export default class Phone {
   stored = () => this.page.evaluate(() => JSON.stringify(localStorage));
 
   async tap(...names) {
-    for (const name of names) await this.button(name).click();
+    for (const name of names) await this.#press(this.button(name));
+  }
+
+  /** The app takes two quick taps on one spot for a double tap, which is not what a test means. */
+  async #press(control) {
+    await control.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await control.boundingBox();
+    const spot = [x + width / 2, y + height / 2];
+    if (Math.hypot(spot[0] - this.#lastSpot[0], spot[1] - this.#lastSpot[1]) < 30)
+      await this.page.waitForTimeout(300);
+    this.#lastSpot = spot;
+    await control.click();
   }
 
   tapInDialog(name) {
-    return this.page.getByRole('dialog').getByRole('button', named(name)).click();
+    return this.#press(this.page.getByRole('dialog').getByRole('button', named(name)));
   }
 
   async fill(values) {

@@ -51,3 +51,16 @@ test.each([
 ])('a note with %s passes', (_kind, note) => {
   expect(asPeopleType(note).filter(containsAddress)).toEqual([]);
 });
+
+test.each([
+  ['Marlowe St, house #1412 has full bars', true],
+  ['Marlowe 1412 has king size', true],
+  ['1412 on Marlowe', true],
+  ['the house at 812 is the best', true],
+  ['house number 9', true],
+  ['we were home at 830', false],
+  ['every house no matter what, 20 in all', false],
+  ['highway 441 has a jam', false],
+])('with no street after its number, "%s" is an address: %s', (note, isAddress) => {
+  expect(containsAddress(note)).toBe(isAddress);
+});

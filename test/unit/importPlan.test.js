@@ -1,9 +1,11 @@
 import { readNeighborhoods, writeNeighborhoods } from '../../functions/domain/geojson.js';
+import { innerPointOf } from '../../functions/domain/outline.js';
 import { neighborhoodToSave, planImport } from '../../utils/importPlan.js';
 import { ASHWOOD, BIRCHWOOD, geoJsonOf, square } from '../support/fixtures.js';
 
 const STORED = [ASHWOOD, BIRCHWOOD].map((each) => ({
   ...each,
+  centroid: innerPointOf(each.polygon),
   polygon: JSON.stringify(each.polygon),
 }));
 
@@ -18,7 +20,7 @@ test('each feature is new, an update, or skipped with a reason', () => {
     geoJsonOf(
       { name: 'Dogwood', polygon: square(0.1) },
       { name: 'Nothing', polygon: null },
-      { name: 'ashwood', polygon: square(0.2) },
+      { name: 'ashwood', polygon: square(0.005) },
       { name: 'Tract 9', polygon: BIRCHWOOD.polygon },
     ),
   );
@@ -51,4 +53,9 @@ test('two features with one name wait until one is renamed or left out', () => {
 test('an export imports again by id, even after a rename', () => {
   const exported = { ...ASHWOOD, name: 'Old Ashwood', active: false };
   expect(plan(writeNeighborhoods([exported])).map(neighborhoodToSave)).toEqual([exported]);
+});
+
+test('a namesake somewhere else never replaces a neighborhood', () => {
+  const [row] = plan(geoJsonOf({ name: 'Ashwood', polygon: square(0.1) }));
+  expect(row).toMatchObject({ status: 'skipped', reason: expect.stringMatching('somewhere else') });
 });

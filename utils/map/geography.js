@@ -45,7 +45,7 @@ export function milesText(kilometers) {
   return miles < 0.1 ? 'right here' : `${miles.toFixed(1)} mi`;
 }
 
-function holds(neighborhood, point) {
+export function holds(neighborhood, point) {
   return boundsContain(neighborhood.bounds, point) && outlineContains(neighborhood.polygon, point);
 }
 

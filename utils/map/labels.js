@@ -1,10 +1,11 @@
-import { boxAt } from './boxes.js';
+import { findSpot } from './boxes.js';
+import { holds } from './geography.js';
 
 const LINE_HEIGHT = 24;
 const WIDTHS = { score: 38, flagged: 56, runningLow: 106, letter: 7.5, longestName: 150 };
 
-/** A neighborhood's label in one form, with the room that it takes. Null if it would be empty. */
-export function labelOf(row, view, { showsName = false, spellsOutLow = false }) {
+/** A neighborhood's label in one form, inside its outline. Null if it is empty or has no room. */
+export function fitLabel(row, view, { showsName = false, spellsOutLow = false }, taken) {
   const { neighborhood, standing } = row;
   const isFlagged = standing.runningLow && !spellsOutLow;
   const lines = [
@@ -20,5 +21,8 @@ export function labelOf(row, view, { showsName = false, spellsOutLow = false }) 
     width: Math.max(...lines),
     height: lines.length * LINE_HEIGHT,
   };
-  return { row, form, box: boxAt(neighborhood.centroid, view, form) };
+  const spot = findSpot(neighborhood.centroid, view, form, taken, (point) =>
+    holds(neighborhood, point),
+  );
+  return spot && { row, form, ...spot };
 }

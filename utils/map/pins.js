@@ -1,10 +1,9 @@
 import Supercluster from 'supercluster';
 
-import { boxAt, isClearOf } from './boxes.js';
+import { findSpot, spotAt } from './boxes.js';
 
 const PIN_SIZES = { event: { width: 52, height: 24 }, sponsor: { width: 96, height: 24 } };
 const TILE_POINTS = 256;
-const NUDGES = [0, 1, -1, 2, -2];
 
 /** Indexes events or sponsors once, so that each pan or zoom only looks its pins up. */
 export function indexPins(kind, items) {
@@ -35,12 +34,7 @@ export function pinsIn({ kind, clusters }, { bounds: { west, south, east, north 
 }
 
 /** A pin is never left out. It steps up or down to find room, if there is any. */
-export function nudged(pin, view, marks) {
+export function nudged(pin, view, taken) {
   const size = PIN_SIZES[pin.kind];
-  const step = ((size.height + 6) / view.height) * (view.bounds.north - view.bounds.south);
-  const spots = NUDGES.map((steps) => {
-    const point = { ...pin.point, lat: pin.point.lat + steps * step };
-    return { ...pin, point, box: boxAt(point, view, size) };
-  });
-  return spots.find(({ box }) => isClearOf(marks, box)) ?? spots[0];
+  return { ...pin, ...(findSpot(pin.point, view, size, taken) ?? spotAt(pin.point, view, size)) };
 }
