@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { SECOND } from '../functions/domain/time.js';
 import { useConnectionStore } from '../stores/connection.js';
@@ -13,21 +13,23 @@ const PATIENCE = { online: 12 * SECOND, offline: 3 * SECOND };
  */
 export default function useTileWatch() {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+
   const { isOffline, isInBackground } = useConnectionStore();
   const [hasLoaded, setHasLoaded] = useState(false);
-  const isWaiting = isFocused && !isInBackground && !hasLoaded;
+  const isWaiting = !isInBackground && !hasLoaded;
 
-  useEffect(() => {
-    if (!isWaiting) return undefined;
-    function giveUp() {
-      const { hasFailed, attempt } = useMapViewStore.getState();
-      useMapViewStore.setState({ hasFailed: true });
-      if (!hasFailed && attempt === 0) navigation.navigate('Rankings');
-    }
-    const timer = setTimeout(giveUp, isOffline ? PATIENCE.offline : PATIENCE.online);
-    return () => clearTimeout(timer);
-  }, [isWaiting, isOffline, navigation]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isWaiting) return undefined;
+      function giveUp() {
+        const { hasFailed, attempt } = useMapViewStore.getState();
+        useMapViewStore.setState({ hasFailed: true });
+        if (!hasFailed && attempt === 0) navigation.navigate('Rankings');
+      }
+      const timer = setTimeout(giveUp, isOffline ? PATIENCE.offline : PATIENCE.online);
+      return () => clearTimeout(timer);
+    }, [isWaiting, isOffline, navigation]),
+  );
 
   return () => {
     setHasLoaded(true);

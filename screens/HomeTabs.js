@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from '../components/frame/TabBar.js';
 import { useAdapters } from '../contexts/AdaptersContext.js';
+import useAfterFirstFrame from '../hooks/useAfterFirstFrame.js';
 import EventsScreen from './events/EventsScreen.js';
 import MapScreen from './MapScreen.js';
 import RankingsScreen from './RankingsScreen.js';
@@ -11,11 +12,13 @@ const Tabs = createBottomTabNavigator();
 
 export default function HomeTabs() {
   const { map } = useAdapters();
+  // The other tabs are built once the first is on screen, and are ready for their first tap.
+  const lazy = !useAfterFirstFrame();
   return (
     <Tabs.Navigator
       initialRouteName={map ? 'Map' : 'Rankings'}
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Map" component={MapScreen} />

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import memoizeOne from 'memoize-one';
 import { create } from 'zustand';
 
@@ -32,6 +33,17 @@ function withoutExpiredBadge(standing, now) {
   return isExpired ? { ...standing, runningLow: false, lowBasis: null } : standing;
 }
 
+/** Summaries by id. The board lags by seconds, and must not take back what detail has shown. */
+function detailsNewerThan({ readAt }, feeds, season) {
+  const prefix = detailFeed({ season, neighborhoodId: '' }).key;
+  const newer = Object.entries(feeds)
+    .filter(([key, { data }]) => key.startsWith(prefix) && data)
+    .filter(
+      ([, { data, status, asOf }]) => status === 'live' || Math.max(asOf, data.updatedAt) > readAt,
+    );
+  return new Map(newer.map(([key, { data }]) => [key.slice(prefix.length), data.summary]));
+}
+
 function update() {
   const feeds = useFeedStore.getState();
   const board = feeds.board?.data;
@@ -41,21 +53,19 @@ function update() {
   const { now } = useClockStore.getState();
   const { season, phase } = usePhaseStore.getState();
   const neighborhoods = unpackAtlas(atlas);
+  const details = detailsNewerThan(board, feeds, season.year);
   const standings = unpackBoard(board, neighborhoods, season.year).map((standing, index) => {
-    const subject = { season: season.year, neighborhoodId: neighborhoods[index].id };
-    const { data, status, asOf } = feeds[detailFeed(subject).key] ?? {};
-    // The board lags by seconds, and must not take back what detail has already shown.
-    const isNewer = data && (status === 'live' || Math.max(asOf, data.updatedAt) > board.readAt);
-    return isNewer
-      ? rounded(standingAt(data.summary, now, phase === 'live'))
+    const summary = details.get(neighborhoods[index].id);
+    return summary
+      ? rounded(standingAt(summary, now, phase === 'live'))
       : withoutExpiredBadge(standing, now);
   });
 
   const before = useCountyStore.getState();
+  const isAsBefore = (standing, i) =>
+    isEqual(standing, before.byId.get(neighborhoods[i].id).standing);
+  if (neighborhoods === before.neighborhoods && standings.every(isAsBefore)) return;
   const ranked = rankRows(neighborhoods, standings, before.byId);
-  const isSame =
-    neighborhoods === before.neighborhoods && ranked.every((row, i) => row === before.ranked[i]);
-  if (isSame) return;
   const byId = new Map(ranked.map((row) => [row.neighborhood.id, row]));
   useCountyStore.setState({ isLoaded: true, neighborhoods, ranked, byId });
 }

@@ -8,13 +8,13 @@ import StandingPills from '../neighborhood/StandingPills.js';
 import MediaCard from '../ui/MediaCard.js';
 import Type from '../ui/Type.js';
 
-export default function StandingCard({ standing, reportCount }) {
-  const { score, confidence, voteCount, lastReportAt } = standing;
+export default function StandingCard({ standing }) {
+  const { score, confidence, voteCount, itemCount, lastReportAt } = standing;
   // Outside the night, the score rests on votes alone.
   const isLive = useIsLive();
   const ago = useClockStore(({ now }) => isLive && lastReportAt && agoText(lastReportAt, now));
   const evidence = dotted(
-    isLive && reportCount && counted(reportCount, 'report'),
+    isLive && itemCount > voteCount && counted(itemCount - voteCount, 'recent report'),
     voteCount && counted(voteCount, 'vote'),
   );
   return (

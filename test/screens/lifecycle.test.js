@@ -25,7 +25,7 @@ test('a listener that fails comes back by itself', async () => {
   await tap('Events', 'tab');
   expect(screen.getByText("We couldn't load this")).toBeVisible();
   server.contents.listings = [];
-  expect(await screen.findByText('No verified events yet', {}, { timeout: 20_000 })).toBeVisible();
+  expect(await screen.findByText('No verified events yet')).toBeVisible();
 });
 
 test('a link that arrives during onboarding opens once it is done', async () => {

@@ -37,6 +37,7 @@ test('a tap inside an outline opens its detail, and leaving it leaves no listene
   await settle(() => fireEvent.press(map, { nativeEvent: { coordinate } }));
 
   expect(screen.getByRole('heading', { name: 'Ashwood' })).toBeVisible();
+  await screen.findByText('Latest reports');
   expect(server.listeners.size).toBeGreaterThan(before.length);
   await tap('Back');
   expect([...server.listeners]).toEqual(before);

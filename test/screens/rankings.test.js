@@ -55,6 +55,7 @@ test('a lagging board never takes back the score that detail has shown', async (
     updatedAt: lagging.readAt + 1,
   });
   await tap(/^Cedar/);
+  await screen.findByText('Latest reports');
   await tap('Back');
   await settle(() => server.set('boards/current', { ...lagging }));
   expect(names()[0]).toBe('Cedar');

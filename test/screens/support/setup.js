@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { configure } from '@testing-library/react-native';
 import { UIManager } from 'react-native';
 
 import { server as mockServer } from './fakeServer.js';
@@ -57,6 +58,7 @@ jest.mock('../../../services/auth.js', () => ({
   },
 }));
 
+configure({ asyncUtilTimeout: 20_000 });
 UIManager.hasViewManagerConfig = () => true;
 
 let consoleError;
