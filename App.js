@@ -12,7 +12,7 @@ import AlertBanner from './components/planning/AlertBanner.js';
 import { PALETTES } from './constants/theme.js';
 import { AdaptersContext } from './contexts/AdaptersContext.js';
 import { PaletteContext } from './contexts/PaletteContext.js';
-import useLinking from './hooks/useLinking.js';
+import useLinking from './hooks/navigation/useLinking.js';
 import useStartup from './hooks/useStartup.js';
 import ScreenStack from './screens/ScreenStack.js';
 import WelcomeScreen from './screens/WelcomeScreen.js';

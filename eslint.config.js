@@ -23,6 +23,11 @@ const within = (folders) => folders.map((folder) => `${folder}/**`);
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
   { target: ['App.js', 'index.js'], from: ['dev', 'test'] },
+  // Sponsorship must never touch a score.
+  {
+    target: ['functions/scores', 'functions/board', 'functions/recaps'],
+    from: 'functions/listings',
+  },
   { target: APP_LAYERS, from: 'functions', except: ['domain'] },
 ];
 

@@ -27,6 +27,7 @@ const onPhone = (platform) => ({
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: 3,
   projects: [
     onNode('unit'),
     onNode('rules'),

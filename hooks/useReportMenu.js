@@ -4,8 +4,8 @@ import { FLAG_REASONS } from '../functions/domain/flag.js';
 import { flagReport } from '../services/reports.js';
 import { blockReporter } from '../stores/blocks.js';
 import { openDialog, showToast } from '../stores/feedback.js';
+import { useUid } from './data/useUser.js';
 import useAction from './useAction.js';
-import { useUid } from './useUser.js';
 
 const WHAT_TO_DO = {
   icon: 'flag',

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import TabBar from '../components/frame/TabBar.js';
 import { useAdapters } from '../contexts/AdaptersContext.js';
-import useAfterFirstFrame from '../hooks/useAfterFirstFrame.js';
+import useAfterFirstFrame from '../hooks/display/useAfterFirstFrame.js';
 import EventsScreen from './events/EventsScreen.js';
 import MapScreen from './MapScreen.js';
 import RankingsScreen from './RankingsScreen.js';

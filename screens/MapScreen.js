@@ -5,7 +5,7 @@ import TabFrame from '../components/frame/TabFrame.js';
 import HomeMap from '../components/map/HomeMap.js';
 import { PinnedText } from '../components/ui/Type.js';
 import { useAdapters } from '../contexts/AdaptersContext.js';
-import useFeedStatus from '../hooks/useFeedStatus.js';
+import useFeedStatus from '../hooks/data/useFeedStatus.js';
 import { boardFeed } from '../stores/feeds/publicFeeds.js';
 import { useMapViewStore } from '../stores/mapView.js';
 import { usePhaseStore } from '../stores/phase.js';

@@ -7,8 +7,8 @@ import Frame from '../components/frame/Frame.js';
 import Page from '../components/frame/Page.js';
 import WaitingEntries from '../components/outbox/WaitingEntries.js';
 import RoundButton from '../components/ui/RoundButton.js';
-import useAfterFirstFrame from '../hooks/useAfterFirstFrame.js';
-import { useRankedRow } from '../hooks/useCounty.js';
+import { useRankedRow } from '../hooks/data/useCounty.js';
+import useAfterFirstFrame from '../hooks/display/useAfterFirstFrame.js';
 import useShareRows from '../hooks/useShareRows.js';
 import { useIsLive } from '../stores/phase.js';
 

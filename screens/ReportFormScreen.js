@@ -6,9 +6,9 @@ import NeighborhoodFormFrame from '../components/neighborhood/NeighborhoodFormFr
 import ReportFields from '../components/neighborhood/ReportFields.js';
 import Caption from '../components/ui/Caption.js';
 import { REPORT_QUESTIONS, reportFormSchema } from '../functions/domain/report.js';
-import useEditor from '../hooks/useEditor.js';
-import useReportWarning from '../hooks/useReportWarning.js';
-import useReturnToDetail from '../hooks/useReturnToDetail.js';
+import useEditor from '../hooks/forms/useEditor.js';
+import useReportWarning from '../hooks/forms/useReportWarning.js';
+import useReturnToDetail from '../hooks/navigation/useReturnToDetail.js';
 import { contribute } from '../stores/outbox/contribute.js';
 import { unanswered } from '../utils/unanswered.js';
 

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import ModeratorsOnly from '../components/moderator/ModeratorsOnly.js';
-import usePalette from '../hooks/usePalette.js';
-import useReducedMotion from '../hooks/useReducedMotion.js';
+import usePalette from '../hooks/display/usePalette.js';
+import useReducedMotion from '../hooks/display/useReducedMotion.js';
 import AccountScreen from './account/AccountScreen.js';
 import DeleteAccountScreen from './account/DeleteAccountScreen.js';
 import EditReportScreen from './account/EditReportScreen.js';

@@ -8,7 +8,7 @@ import { Column } from '../components/ui/layout.js';
 import Type from '../components/ui/Type.js';
 import { SPACE } from '../constants/theme.js';
 import { useAdapters } from '../contexts/AdaptersContext.js';
-import useAnnouncement from '../hooks/useAnnouncement.js';
+import useAnnouncement from '../hooks/display/useAnnouncement.js';
 import { askLocationPermission } from '../stores/location.js';
 import { finishOnboarding } from '../stores/onboarding.js';
 

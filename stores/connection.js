@@ -6,7 +6,9 @@ import { pauseListeners, resumeListeners } from '../services/listeners.js';
 
 export const useConnectionStore = create(() => ({ isOffline: false, isInBackground: false }));
 
-/** Calls back when there is new hope of reaching the server: on a reconnect or a return to the app. */
+/**
+ * Calls back when there is new hope of reaching the server: on a reconnect or a return to the app.
+ */
 export function onChanceToConnect(callback) {
   return useConnectionStore.subscribe((now, before) => {
     const hasReturned = before.isInBackground && !now.isInBackground;

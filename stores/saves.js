@@ -1,7 +1,9 @@
 import { sendThroughOutbox } from './outbox/outbox.js';
 import { createPersistedStore } from './persisted.js';
 
-/** The order that the family has given its saved neighborhoods. It is a route, so it is never sent. */
+/**
+ * The order that the family has given its saved neighborhoods. It is a route, so it is never sent.
+ */
 export const useNightOrderStore = createPersistedStore('nightOrder', { ids: [] });
 
 /** The ids that are saved on the server, as changed by what is still in the outbox, in order. */

@@ -20,7 +20,9 @@ function sentenceOf(points) {
   return gaps > 0 ? `${course} No reports for ${counted(gaps, 'quarter hour')}.` : course;
 }
 
-/** A column per quarter hour, undefined where nobody reported, over an even number of whole hours. */
+/**
+ * A column per quarter hour, undefined where nobody reported, over an even number of whole hours.
+ */
 export function chartOf(quarters) {
   const [latest] = quarters.at(-1);
   const points = quarters

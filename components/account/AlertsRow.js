@@ -1,5 +1,5 @@
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import { useProfile, useUid } from '../../hooks/useUser.js';
+import { useProfile, useUid } from '../../hooks/data/useUser.js';
 import { turnAlertsOff, turnAlertsOn } from '../../stores/alerts/alertSetting.js';
 import SwitchRow from '../ui/SwitchRow.js';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { amendTimeLeft } from '../../functions/domain/reportLimits.js';
 import { MINUTE } from '../../functions/domain/time.js';
+import { useNeighborhoodName } from '../../hooks/data/useCounty.js';
 import useAction from '../../hooks/useAction.js';
-import { useNeighborhoodName } from '../../hooks/useCounty.js';
 import { deleteReport } from '../../services/reports.js';
 import { useClockStore } from '../../stores/clock.js';
 import { confirm, showToast } from '../../stores/feedback.js';

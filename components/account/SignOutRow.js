@@ -1,6 +1,6 @@
 import { useAdapters } from '../../contexts/AdaptersContext.js';
+import { useUid } from '../../hooks/data/useUser.js';
 import useAction from '../../hooks/useAction.js';
-import { useUid } from '../../hooks/useUser.js';
 import { confirm, showToast } from '../../stores/feedback.js';
 import { signOutOfPhone } from '../../stores/leaving.js';
 import { useOutboxStore } from '../../stores/outbox/outbox.js';

@@ -2,7 +2,7 @@ import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 
 const RADIUS = 125;
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CROWD_WORDS, QUESTIONS } from '../../constants/questions.js';
 import { CROWD_LEVELS } from '../../functions/domain/report.js';
 import { breakdownAt } from '../../functions/domain/standing.js';
-import useHasLargeText from '../../hooks/useHasLargeText.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
 import { useClockStore } from '../../stores/clock.js';
 import { useIsLive } from '../../stores/phase.js';
 import Card from '../ui/Card.js';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { useMyVote } from '../../hooks/useMyVotes.js';
-import useSignedInNavigate from '../../hooks/useSignedInNavigate.js';
+import { useMyVote } from '../../hooks/data/useMyVotes.js';
+import useSignedInNavigate from '../../hooks/navigation/useSignedInNavigate.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import Button from '../ui/Button.js';
 import Caption from '../ui/Caption.js';

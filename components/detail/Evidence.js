@@ -1,6 +1,6 @@
-import useFeed from '../../hooks/useFeed.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
-import useRecaps from '../../hooks/useRecaps.js';
+import useFeed from '../../hooks/data/useFeed.js';
+import useRecaps from '../../hooks/data/useRecaps.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { detailFeed } from '../../stores/feeds/publicFeeds.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import FeedState from '../feedback/FeedState.js';

@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { BANDS } from '../../constants/theme.js';
 import { bandOf } from '../../functions/domain/ranking.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { chartOf } from '../../utils/nightChart.js';
 import Caption from '../ui/Caption.js';
 import Card from '../ui/Card.js';

@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import useSavedIds from '../../hooks/useSavedIds.js';
-import { useUid } from '../../hooks/useUser.js';
+import useSavedIds from '../../hooks/data/useSavedIds.js';
+import { useUid } from '../../hooks/data/useUser.js';
 import { showFailure, showToast } from '../../stores/feedback.js';
 import { setSaved } from '../../stores/saves.js';
 import { useSessionStore } from '../../stores/session.js';

@@ -1,5 +1,5 @@
 import { ListPage } from '../frame/Page.js';
-import EventCard from './EventCard.js';
+import EventRow from './EventRow.js';
 
 /** A feed of events, with a heading wherever `groupOf` changes. */
 export default function EventList({ feed, groupOf, onChoose, ...list }) {
@@ -7,7 +7,7 @@ export default function EventList({ feed, groupOf, onChoose, ...list }) {
     const group = groupOf(item);
     const opensGroup = index === 0 || groupOf(feed.data[index - 1]) !== group;
     return (
-      <EventCard event={item} heading={opensGroup && group} onPress={() => onChoose(item.id)} />
+      <EventRow event={item} heading={opensGroup && group} onPress={() => onChoose(item.id)} />
     );
   }
   return <ListPage feed={feed} renderItem={renderItem} {...list} />;

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import useAnnouncement from '../../hooks/useAnnouncement.js';
-import useHasLargeText from '../../hooks/useHasLargeText.js';
+import useAnnouncement from '../../hooks/display/useAnnouncement.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';

@@ -1,7 +1,7 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { useFeedbackStore } from '../../stores/feedback.js';
 import Button from '../ui/Button.js';
 import Card from '../ui/Card.js';

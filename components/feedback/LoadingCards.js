@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import Card from '../ui/Card.js';
 import { Column } from '../ui/layout.js';
 

@@ -1,4 +1,4 @@
-import { useIsCutOff } from '../../hooks/useCounty.js';
+import { useIsCutOff } from '../../hooks/data/useCounty.js';
 import { clockNow } from '../../stores/clock.js';
 import { useFeedStore } from '../../stores/feeds/feedStore.js';
 import { momentText } from '../../utils/text/timeText.js';

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FLOATING_SHADOW, RADIUS, SPACE } from '../../constants/theme.js';
-import useAnnouncement from '../../hooks/useAnnouncement.js';
-import usePalette from '../../hooks/usePalette.js';
-import useTabClearance from '../../hooks/useTabClearance.js';
+import useAnnouncement from '../../hooks/display/useAnnouncement.js';
+import usePalette from '../../hooks/display/usePalette.js';
+import useTabClearance from '../../hooks/display/useTabClearance.js';
 import { useFeedbackStore } from '../../stores/feedback.js';
 import Icon from '../ui/Icon.js';
 import { Row } from '../ui/layout.js';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { clockText, dayText } from '../../utils/text/timeText.js';
 import Button from '../ui/Button.js';
 import { Row } from '../ui/layout.js';

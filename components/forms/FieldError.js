@@ -1,7 +1,7 @@
 import { use, useEffect, useRef } from 'react';
 
 import { RevealContext } from '../../contexts/RevealContext.js';
-import useAnnouncement from '../../hooks/useAnnouncement.js';
+import useAnnouncement from '../../hooks/display/useAnnouncement.js';
 import Caption from '../ui/Caption.js';
 
 export default function FieldError({ message, isCentered }) {

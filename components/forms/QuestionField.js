@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { QUESTIONS } from '../../constants/questions.js';
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import useHasLargeText from '../../hooks/useHasLargeText.js';
-import usePalette from '../../hooks/usePalette.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { spoken } from '../../utils/text/phrases.js';
 import Touchable from '../ui/Touchable.js';
 import Type from '../ui/Type.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { FONTS, RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 

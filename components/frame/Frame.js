@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, UNDER_HEADER } from '../../constants/theme.js';
 import { FootRoomContext } from '../../contexts/FootRoomContext.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { Column } from '../ui/layout.js';
 import { PinnedText } from '../ui/Type.js';
 import Header from './Header.js';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
-import useBackButton from '../../hooks/useBackButton.js';
-import useHasLargeText from '../../hooks/useHasLargeText.js';
-import usePalette from '../../hooks/usePalette.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
+import usePalette from '../../hooks/display/usePalette.js';
+import useBackButton from '../../hooks/navigation/useBackButton.js';
 import Glow from '../art/Glow.js';
 import Icon from '../ui/Icon.js';
 import { Row } from '../ui/layout.js';
@@ -20,7 +20,10 @@ const EXITS = {
 
 const LONG_TITLE = 24;
 
-/** `titleAction` is `{ label, onPress }`, and makes the title a button. `onExit` replaces going back. */
+/**
+ * `titleAction` is `{ label, onPress }`, and makes the title a button. `onExit` replaces going
+ * back.
+ */
 export default function Header({ eyebrow, title, titleAction, exit, onExit, actions }) {
   const navigation = useNavigation();
   const palette = usePalette();

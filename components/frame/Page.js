@@ -4,7 +4,7 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme.js';
 import { FootRoomContext } from '../../contexts/FootRoomContext.js';
 import { RevealContext } from '../../contexts/RevealContext.js';
-import useReveal from '../../hooks/useReveal.js';
+import useReveal from '../../hooks/forms/useReveal.js';
 import EmptyState from '../feedback/EmptyState.js';
 import FeedState from '../feedback/FeedState.js';
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, translucent } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
-import useSignedInNavigate from '../../hooks/useSignedInNavigate.js';
+import usePalette from '../../hooks/display/usePalette.js';
+import useSignedInNavigate from '../../hooks/navigation/useSignedInNavigate.js';
 import { openDialog } from '../../stores/feedback.js';
 import { neighborhoodAtMapCenter } from '../../stores/mapView.js';
 import { usePhaseStore } from '../../stores/phase.js';

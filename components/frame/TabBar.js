@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_SHADOW, TAB_BAR } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
-import useTabClearance from '../../hooks/useTabClearance.js';
+import usePalette from '../../hooks/display/usePalette.js';
+import useTabClearance from '../../hooks/display/useTabClearance.js';
 import Icon from '../ui/Icon.js';
 import Touchable from '../ui/Touchable.js';
 import Type from '../ui/Type.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import useTabClearance from '../../hooks/useTabClearance.js';
+import useTabClearance from '../../hooks/display/useTabClearance.js';
 import RoundButton from '../ui/RoundButton.js';
 import Frame from './Frame.js';
 

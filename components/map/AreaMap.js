@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import usePalette from '../../hooks/usePalette.js';
-import useReducedMotion from '../../hooks/useReducedMotion.js';
+import usePalette from '../../hooks/display/usePalette.js';
+import useReducedMotion from '../../hooks/display/useReducedMotion.js';
 
 /**
  * The handed-in map, themed and measured. `children` may be a function of the view,

@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import { translucent } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 
 /** An outline that is being worked on. */
 function HighlightShape({ outline, tone = 'accent' }) {

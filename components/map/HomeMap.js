@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE, UNDER_HEADER_CORNERS } from '../../constants/theme.js';
 import { centerOf } from '../../functions/domain/outline.js';
+import useTabClearance from '../../hooks/display/useTabClearance.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
+import useSignedInNavigate from '../../hooks/navigation/useSignedInNavigate.js';
+import useTileWatch from '../../hooks/navigation/useTileWatch.js';
 import useAction from '../../hooks/useAction.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
-import useSignedInNavigate from '../../hooks/useSignedInNavigate.js';
-import useTabClearance from '../../hooks/useTabClearance.js';
-import useTileWatch from '../../hooks/useTileWatch.js';
 import { useCountyStore } from '../../stores/county.js';
 import { locate, useLocationStore } from '../../stores/location.js';
 import { useMapViewStore } from '../../stores/mapView.js';

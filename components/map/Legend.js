@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { BANDS, RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { Row } from '../ui/layout.js';
 import Type from '../ui/Type.js';
 
-const SPEECH = 'Legend: Strong is 70 and up, Good is 40 to 69, Quiet is under 40, or No data';
+const SPEECH =
+  'Legend: Strong is 70 and up, Good is 40 to 69, Quiet is under 40, or No data. Red means low candy.';
 
 export default function Legend() {
   const palette = usePalette();

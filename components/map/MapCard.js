@@ -1,4 +1,4 @@
-import { useRanked } from '../../hooks/useCounty.js';
+import { useRanked } from '../../hooks/data/useCounty.js';
 import { useIsOffSeason } from '../../stores/phase.js';
 import Banner from '../feedback/Banner.js';
 import { RETRY, TROUBLE } from '../feedback/FeedState.js';

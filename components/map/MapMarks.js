@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { useEvents, useSponsors } from '../../hooks/useListings.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
+import { useEvents, useSponsors } from '../../hooks/data/useListings.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { useCountyStore } from '../../stores/county.js';
 import { indexPins } from '../../utils/map/pins.js';
 import { placeMarks } from '../../utils/map/placeMarks.js';

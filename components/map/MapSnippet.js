@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { widened } from '../../utils/map/geography.js';
 import AreaMap from './AreaMap.js';
 

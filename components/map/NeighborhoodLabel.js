@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import { useRunningLowText } from '../../hooks/useCounty.js';
+import { useRunningLowText } from '../../hooks/data/useCounty.js';
 import { spoken } from '../../utils/text/phrases.js';
 import { scoreText } from '../../utils/text/standingText.js';
 import Pill from '../ui/Pill.js';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { BANDS, translucent } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { bandOf } from '../../functions/domain/ranking.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { useCountyStore } from '../../stores/county.js';
 
 const BandShape = memo(function BandShape({ outline, band }) {

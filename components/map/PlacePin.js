@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import Icon from '../ui/Icon.js';
 
 export default function PlacePin(props) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
+import useLeaveGuard from '../../hooks/forms/useLeaveGuard.js';
 import useAction from '../../hooks/useAction.js';
-import useLeaveGuard from '../../hooks/useLeaveGuard.js';
 import { saveNeighborhoods } from '../../services/moderation.js';
 import { showToast } from '../../stores/feedback.js';
 import { neighborhoodToSave, planImport } from '../../utils/importPlan.js';

@@ -1,6 +1,6 @@
 import { FLAG_REASONS } from '../../functions/domain/flag.js';
+import { useNeighborhoodName } from '../../hooks/data/useCounty.js';
 import useAction from '../../hooks/useAction.js';
-import { useNeighborhoodName } from '../../hooks/useCounty.js';
 import { setAuthorSuspended, setReportHidden } from '../../services/moderation.js';
 import { confirm, showToast } from '../../stores/feedback.js';
 import ReportCard from '../neighborhood/ReportCard.js';

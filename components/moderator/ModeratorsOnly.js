@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useIsModerator } from '../../hooks/useUser.js';
+import { useIsModerator } from '../../hooks/data/useUser.js';
 import EmptyState from '../feedback/EmptyState.js';
 import Frame from '../frame/Frame.js';
 import Page from '../frame/Page.js';

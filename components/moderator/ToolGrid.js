@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import useHasLargeText from '../../hooks/useHasLargeText.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
 import Card from '../ui/Card.js';
 import Icon from '../ui/Icon.js';
 import { Row } from '../ui/layout.js';

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 
-import { useRanked } from '../../hooks/useCounty.js';
+import { useRanked } from '../../hooks/data/useCounty.js';
 import { kilometersBetween } from '../../utils/map/geography.js';
 import { searchByName } from '../../utils/nameSearch.js';
 import SearchBox from '../forms/SearchBox.js';

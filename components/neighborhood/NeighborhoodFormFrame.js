@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useRankedRow } from '../../hooks/useCounty.js';
+import { useRankedRow } from '../../hooks/data/useCounty.js';
 import Frame from '../frame/Frame.js';
 import Page from '../frame/Page.js';
 import NeighborhoodFinder from './NeighborhoodFinder.js';

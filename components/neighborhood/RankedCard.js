@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import useEvidenceText from '../../hooks/useEvidenceText.js';
+import useEvidenceText from '../../hooks/data/useEvidenceText.js';
 import { dotted } from '../../utils/text/phrases.js';
 import { CONFIDENCE_TEXT } from '../../utils/text/standingText.js';
 import MediaCard from '../ui/MediaCard.js';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BANDS } from '../../constants/theme.js';
 import { bandOf } from '../../functions/domain/ranking.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import { scoreText } from '../../utils/text/standingText.js';
 import Type from '../ui/Type.js';
 

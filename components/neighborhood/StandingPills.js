@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useRunningLowText } from '../../hooks/useCounty.js';
+import { useRunningLowText } from '../../hooks/data/useCounty.js';
 import { lowBasisText } from '../../utils/text/standingText.js';
 import { Row } from '../ui/layout.js';
 import Pill from '../ui/Pill.js';

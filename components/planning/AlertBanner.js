@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
 import { runningLowTitle } from '../../functions/domain/alert.js';
-import useAnnouncement from '../../hooks/useAnnouncement.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
+import useAnnouncement from '../../hooks/display/useAnnouncement.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { dismissAlert, useAlertStore } from '../../stores/alerts/alerts.js';
 import { useCountyStore } from '../../stores/county.js';
 import { lowBasisText } from '../../utils/text/standingText.js';

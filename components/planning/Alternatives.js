@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import useEvidenceText from '../../hooks/useEvidenceText.js';
+import useEvidenceText from '../../hooks/data/useEvidenceText.js';
 import { useCountyStore } from '../../stores/county.js';
 import { milesText } from '../../utils/map/geography.js';
 import { betterNearby } from '../../utils/suggestions.js';

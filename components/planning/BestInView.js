@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useIsCutOff } from '../../hooks/useCounty.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
+import { useIsCutOff } from '../../hooks/data/useCounty.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { useClockStore } from '../../stores/clock.js';
 import { useIsLive } from '../../stores/phase.js';
 import { bestInView } from '../../utils/suggestions.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import useRecaps from '../../hooks/useRecaps.js';
+import useRecaps from '../../hooks/data/useRecaps.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import MenuRow from '../ui/MenuRow.js';
 import Highlight from './Highlight.js';

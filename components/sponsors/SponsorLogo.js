@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, translucent } from '../../constants/theme.js';
 import { parseSecureLink } from '../../functions/domain/contact.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import Type from '../ui/Type.js';
 
 function initialsOf(name) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import Touchable from './Touchable.js';
 
 /** With `onPress` the whole card is a button. `isRow` lays its children side by side. */

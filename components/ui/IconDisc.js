@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, translucent } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import Icon from './Icon.js';
 
 export default function IconDisc({ icon, size, tone = 'link' }) {

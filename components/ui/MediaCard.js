@@ -1,4 +1,4 @@
-import useHasLargeText from '../../hooks/useHasLargeText.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
 import Card from './Card.js';
 import { Column, Row } from './layout.js';
 

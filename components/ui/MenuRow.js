@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import useHasLargeText from '../../hooks/useHasLargeText.js';
+import useHasLargeText from '../../hooks/display/useHasLargeText.js';
 import { spoken } from '../../utils/text/phrases.js';
 import Card from './Card.js';
 import Icon from './Icon.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 
 /** A bar that is filled to `share`, from 0 to 1. */
 export default function Meter({ share, ...props }) {

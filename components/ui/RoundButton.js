@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RADIUS, TOUCH_SIZE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 

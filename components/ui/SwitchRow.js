@@ -1,7 +1,7 @@
 import { StyleSheet, Switch } from 'react-native';
 
+import usePalette from '../../hooks/display/usePalette.js';
 import useAction from '../../hooks/useAction.js';
-import usePalette from '../../hooks/usePalette.js';
 import MenuRow from './MenuRow.js';
 
 /** A setting that takes effect at once. `onChange` may be slow, and may fail. */

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { TYPE } from '../../constants/theme.js';
-import usePalette from '../../hooks/usePalette.js';
+import usePalette from '../../hooks/display/usePalette.js';
 
 // With large text on, body text doubles, and titles grow only until they are this size.
 const LARGEST_SIZE = 34;

@@ -6,7 +6,7 @@ import { fail, launch, onStop, ROOT, SetupProblem } from './lifecycle.js';
 import { checkPrerequisites } from './prerequisites.js';
 
 const EMULATORS = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
-const WORTH_SHOWING = /error|download|Push to/i;
+const WORTH_SHOWING = /Error|ERROR|[Dd]ownload|Push to/;
 
 /** Points this process, and those it starts, at the stack and at nothing beyond this machine. */
 function aimAt({ projectId, ports }) {

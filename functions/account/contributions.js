@@ -4,7 +4,9 @@ import { clearFlags } from '../moderation/flags.js';
 import { fieldsOf, ownedBy, updateAll } from '../runtime/firestore.js';
 import { rescore } from '../scores/rescore.js';
 
-/** Takes all of a user's votes and reports out of every score, or puts them back. Safe to repeat. */
+/**
+ * Takes all of a user's votes and reports out of every score, or puts them back. Safe to repeat.
+ */
 export async function setContributionsSuspended(uid, isSuspended) {
   const mark = (name) =>
     updateAll(ownedBy(uid, name), { suspended: isSuspended || FieldValue.delete() });

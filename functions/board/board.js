@@ -38,7 +38,10 @@ function packRows(ids, standings, season, earlierRows = []) {
     .join(ROW_SEPARATOR);
 }
 
-/** A change that was undone leaves the rows as they were. Phones that saw it on detail must still hear. */
+/**
+ * A change that was undone leaves the rows as they were. Phones that saw it on detail must still
+ * hear.
+ */
 function latestChangeIn({ docs }, earlier = 0) {
   return Math.max(earlier, ...docs.map((score) => score.get('updatedAt').toMillis()));
 }

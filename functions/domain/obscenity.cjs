@@ -1,2 +1,3 @@
-// The package's ES module wrapper comes out undefined under Metro. Its CommonJS entry works everywhere.
+// The package's ES module wrapper comes out undefined under Metro. Its CommonJS entry works
+// everywhere.
 module.exports = require('obscenity');

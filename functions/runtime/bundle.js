@@ -23,7 +23,9 @@ function splitIntoParts(entries) {
   return parts.map((part) => JSON.stringify(part));
 }
 
-/** `gather` resolves to `{ entries }`, and whatever else belongs in the index, which is returned. */
+/**
+ * `gather` resolves to `{ entries }`, and whatever else belongs in the index, which is returned.
+ */
 export function publishBundle(name, gather) {
   return retryLostRaces(async () => {
     const stored = await db.doc(`internal/${name}`).get();
@@ -53,5 +55,7 @@ export function includesWrite(index, snapshot) {
   return Boolean(index) && snapshot.exists && index.readAt >= snapshot.updateTime;
 }
 
-/** For a trigger that republishes a bundle. In a bulk write, most runs then find their work done. */
+/**
+ * For a trigger that republishes a bundle. In a bulk write, most runs then find their work done.
+ */
 export const ONE_AT_A_TIME = { retry: true, maxInstances: 1, concurrency: 1 };

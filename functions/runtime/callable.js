@@ -17,7 +17,9 @@ const STATUS_BY_REASON = {
   'day-limit': 'resource-exhausted',
 };
 
-/** A token outlives a deletion or a demotion by up to an hour, so the user's document is read too. */
+/**
+ * A token outlives a deletion or a demotion by up to an hour, so the user's document is read too.
+ */
 async function identify(auth) {
   if (!auth) throw new Refusal('signed-out', 'Please sign in first.');
   const profile = fieldsOf(await db.doc(`users/${auth.uid}`).get()) ?? {};

@@ -2,7 +2,8 @@ import { MINUTE } from '../domain/time.js';
 import { db, fieldsOf } from '../runtime/firestore.js';
 
 // A neighborhood's votes and reports are cut into slices, and a write has only its own slice read
-// again. Reading the source, instead of trusting the event, makes triggers safe to repeat and reorder.
+// again. Reading the source, instead of trusting the event, makes triggers safe to repeat and
+// reorder.
 
 /** Votes are sliced by the first character of the voter's uid, which is random. */
 export function initialOf(vote) {

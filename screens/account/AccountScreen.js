@@ -11,7 +11,7 @@ import WaitingEntries from '../../components/outbox/WaitingEntries.js';
 import LinkRows from '../../components/ui/LinkRows.js';
 import Section from '../../components/ui/Section.js';
 import { accountRefusal } from '../../functions/domain/account.js';
-import { useIsModerator, useProfile, useUser } from '../../hooks/useUser.js';
+import { useIsModerator, useProfile, useUser } from '../../hooks/data/useUser.js';
 
 const MODERATOR_LINK = {
   screen: 'ModeratorHome',

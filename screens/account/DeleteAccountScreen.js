@@ -8,8 +8,8 @@ import Card from '../../components/ui/Card.js';
 import Type from '../../components/ui/Type.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { passwordSchema } from '../../functions/domain/credentials.js';
-import useSchemaForm from '../../hooks/useSchemaForm.js';
-import { useUid } from '../../hooks/useUser.js';
+import { useUid } from '../../hooks/data/useUser.js';
+import useSchemaForm from '../../hooks/forms/useSchemaForm.js';
 import { showToast } from '../../stores/feedback.js';
 import { deleteEverything } from '../../stores/leaving.js';
 

@@ -5,9 +5,9 @@ import Frame from '../../components/frame/Frame.js';
 import Page from '../../components/frame/Page.js';
 import ReportFields from '../../components/neighborhood/ReportFields.js';
 import { reportEditSchema } from '../../functions/domain/report.js';
-import { useNeighborhoodName } from '../../hooks/useCounty.js';
-import useEditor from '../../hooks/useEditor.js';
-import useMyReports from '../../hooks/useMyReports.js';
+import { useNeighborhoodName } from '../../hooks/data/useCounty.js';
+import useMyReports from '../../hooks/data/useMyReports.js';
+import useEditor from '../../hooks/forms/useEditor.js';
 import { editReport } from '../../services/reports.js';
 import { itemWithId } from '../../utils/feedItem.js';
 

@@ -4,7 +4,7 @@ import MyReport from '../../components/account/MyReport.js';
 import Frame from '../../components/frame/Frame.js';
 import { ListPage } from '../../components/frame/Page.js';
 import WaitingEntries from '../../components/outbox/WaitingEntries.js';
-import useMyReports from '../../hooks/useMyReports.js';
+import useMyReports from '../../hooks/data/useMyReports.js';
 
 const NONE_YET = {
   drawing: 'porch',

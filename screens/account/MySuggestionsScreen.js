@@ -3,8 +3,8 @@ import { orderBy } from 'es-toolkit';
 import Frame from '../../components/frame/Frame.js';
 import { ListPage } from '../../components/frame/Page.js';
 import MenuRow from '../../components/ui/MenuRow.js';
-import useFeed from '../../hooks/useFeed.js';
-import { useUid } from '../../hooks/useUser.js';
+import useFeed from '../../hooks/data/useFeed.js';
+import { useUid } from '../../hooks/data/useUser.js';
 import { mySuggestionsFeed } from '../../stores/feeds/personalFeeds.js';
 
 const STATUSES = {

@@ -6,8 +6,8 @@ import Button from '../../components/ui/Button.js';
 import MenuRow from '../../components/ui/MenuRow.js';
 import { QUESTIONS } from '../../constants/questions.js';
 import { VOTE_RATINGS } from '../../functions/domain/vote.js';
-import { useNeighborhoodName } from '../../hooks/useCounty.js';
-import { useMyVotes } from '../../hooks/useMyVotes.js';
+import { useNeighborhoodName } from '../../hooks/data/useCounty.js';
+import { useMyVotes } from '../../hooks/data/useMyVotes.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import { dotted } from '../../utils/text/phrases.js';
 

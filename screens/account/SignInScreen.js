@@ -15,7 +15,7 @@ import {
   newPasswordSchema,
   passwordSchema,
 } from '../../functions/domain/credentials.js';
-import useSchemaForm from '../../hooks/useSchemaForm.js';
+import useSchemaForm from '../../hooks/forms/useSchemaForm.js';
 import { requestPasswordReset, signIn, signUp } from '../../services/auth.js';
 import { showToast } from '../../stores/feedback.js';
 

@@ -5,8 +5,8 @@ import TabFrame from '../../components/frame/TabFrame.js';
 import ChipBar, { filteredOut } from '../../components/ui/ChipBar.js';
 import RoundButton from '../../components/ui/RoundButton.js';
 import { inKnoxville } from '../../functions/domain/time.js';
-import { useEvents } from '../../hooks/useListings.js';
-import useSignedInNavigate from '../../hooks/useSignedInNavigate.js';
+import { useEvents } from '../../hooks/data/useListings.js';
+import useSignedInNavigate from '../../hooks/navigation/useSignedInNavigate.js';
 import { useClockStore } from '../../stores/clock.js';
 import { eventDayText } from '../../utils/text/eventText.js';
 

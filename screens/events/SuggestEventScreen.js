@@ -4,7 +4,7 @@ import { useState } from 'react';
 import EventForm, { blankEvent } from '../../components/events/EventForm.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import { suggestionSchema } from '../../functions/domain/event.js';
-import useEditor from '../../hooks/useEditor.js';
+import useEditor from '../../hooks/forms/useEditor.js';
 import { suggestEvent } from '../../services/listings.js';
 
 export default function SuggestEventScreen({ navigation }) {

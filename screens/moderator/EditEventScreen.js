@@ -5,8 +5,8 @@ import CheckField from '../../components/forms/CheckField.js';
 import SubmitButton from '../../components/forms/SubmitButton.js';
 import RemoveRow from '../../components/moderator/RemoveRow.js';
 import { eventSchema } from '../../functions/domain/event.js';
-import useEditedItem from '../../hooks/useEditedItem.js';
-import useEditor from '../../hooks/useEditor.js';
+import useEditedItem from '../../hooks/forms/useEditedItem.js';
+import useEditor from '../../hooks/forms/useEditor.js';
 import { removeEvent, saveEvent } from '../../services/moderation.js';
 import { everyEventFeed } from '../../stores/feeds/moderatorFeeds.js';
 

@@ -13,8 +13,8 @@ import { isOutsideCounty } from '../../functions/domain/knoxCounty.js';
 import { neighborhoodSchema } from '../../functions/domain/neighborhood.js';
 import { boundsOf } from '../../functions/domain/outline.js';
 import { Refusal } from '../../functions/domain/Refusal.js';
-import useEditedItem from '../../hooks/useEditedItem.js';
-import useEditor from '../../hooks/useEditor.js';
+import useEditedItem from '../../hooks/forms/useEditedItem.js';
+import useEditor from '../../hooks/forms/useEditor.js';
 import {
   deleteNeighborhood,
   saveNeighborhoods,

@@ -15,8 +15,8 @@ import SponsorCard from '../../components/sponsors/SponsorCard.js';
 import Section from '../../components/ui/Section.js';
 import { phoneText } from '../../functions/domain/contact.js';
 import { sponsorSchema } from '../../functions/domain/sponsor.js';
-import useEditedItem from '../../hooks/useEditedItem.js';
-import useEditor from '../../hooks/useEditor.js';
+import useEditedItem from '../../hooks/forms/useEditedItem.js';
+import useEditor from '../../hooks/forms/useEditor.js';
 import { deleteSponsor, saveSponsor } from '../../services/moderation.js';
 import { everySponsorFeed } from '../../stores/feeds/moderatorFeeds.js';
 

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import EventList from '../../components/events/EventList.js';
 import Frame from '../../components/frame/Frame.js';
 import Button from '../../components/ui/Button.js';
-import useFeed from '../../hooks/useFeed.js';
+import useFeed from '../../hooks/data/useFeed.js';
 import { useClockStore } from '../../stores/clock.js';
 import { everyEventFeed } from '../../stores/feeds/moderatorFeeds.js';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import AbsentFrame from '../../components/frame/AbsentFrame.js';
 import ImportPreview from '../../components/moderator/ImportPreview.js';
 import ImportSource from '../../components/moderator/ImportSource.js';
-import useFeed from '../../hooks/useFeed.js';
+import useFeed from '../../hooks/data/useFeed.js';
 import { everyNeighborhoodFeed } from '../../stores/feeds/moderatorFeeds.js';
 
 export default function ImportScreen() {

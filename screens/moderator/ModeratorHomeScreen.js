@@ -7,7 +7,7 @@ import ToolGrid from '../../components/moderator/ToolGrid.js';
 import LinkRows from '../../components/ui/LinkRows.js';
 import MenuRow from '../../components/ui/MenuRow.js';
 import Section from '../../components/ui/Section.js';
-import useFeed from '../../hooks/useFeed.js';
+import useFeed from '../../hooks/data/useFeed.js';
 import { overviewFeed } from '../../stores/feeds/moderatorFeeds.js';
 import { counted } from '../../utils/text/phrases.js';
 

@@ -10,8 +10,8 @@ import RoundButton from '../../components/ui/RoundButton.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { writeNeighborhoods } from '../../functions/domain/geojson.js';
 import { compareNames } from '../../functions/domain/ranking.js';
+import useFeed from '../../hooks/data/useFeed.js';
 import useAction from '../../hooks/useAction.js';
-import useFeed from '../../hooks/useFeed.js';
 import { everyNeighborhoodFeed } from '../../stores/feeds/moderatorFeeds.js';
 import { searchByName } from '../../utils/nameSearch.js';
 

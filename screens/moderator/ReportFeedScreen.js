@@ -4,7 +4,7 @@ import Frame from '../../components/frame/Frame.js';
 import { ListPage } from '../../components/frame/Page.js';
 import ModeratedReport from '../../components/moderator/ModeratedReport.js';
 import ButtonRow from '../../components/ui/ButtonRow.js';
-import useFeed from '../../hooks/useFeed.js';
+import useFeed from '../../hooks/data/useFeed.js';
 import { refreshFeed } from '../../stores/feeds/feedStore.js';
 import { reportFeed } from '../../stores/feeds/moderatorFeeds.js';
 

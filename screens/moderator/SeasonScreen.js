@@ -4,7 +4,7 @@ import Frame from '../../components/frame/Frame.js';
 import Page from '../../components/frame/Page.js';
 import Type from '../../components/ui/Type.js';
 import { seasonSchema } from '../../functions/domain/seasonSchema.js';
-import useEditor from '../../hooks/useEditor.js';
+import useEditor from '../../hooks/forms/useEditor.js';
 import { saveSeason } from '../../services/moderation.js';
 import { usePhaseStore } from '../../stores/phase.js';
 

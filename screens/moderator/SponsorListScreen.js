@@ -3,7 +3,7 @@ import { ListPage } from '../../components/frame/Page.js';
 import Button from '../../components/ui/Button.js';
 import MenuRow from '../../components/ui/MenuRow.js';
 import { compareNames } from '../../functions/domain/ranking.js';
-import useFeed from '../../hooks/useFeed.js';
+import useFeed from '../../hooks/data/useFeed.js';
 import { everySponsorFeed } from '../../stores/feeds/moderatorFeeds.js';
 
 export default function SponsorListScreen({ navigation }) {

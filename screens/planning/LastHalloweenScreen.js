@@ -1,8 +1,8 @@
 import Frame from '../../components/frame/Frame.js';
 import { ListPage } from '../../components/frame/Page.js';
 import RecapCard from '../../components/planning/RecapCard.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
-import useRecaps from '../../hooks/useRecaps.js';
+import useRecaps from '../../hooks/data/useRecaps.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { usePhaseStore } from '../../stores/phase.js';
 
 export default function LastHalloweenScreen() {

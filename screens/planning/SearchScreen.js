@@ -1,6 +1,6 @@
 import Frame from '../../components/frame/Frame.js';
 import NeighborhoodFinder from '../../components/neighborhood/NeighborhoodFinder.js';
-import useOpenNeighborhood from '../../hooks/useOpenNeighborhood.js';
+import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 
 export default function SearchScreen() {
   return (

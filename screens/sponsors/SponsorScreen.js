@@ -4,7 +4,7 @@ import Page from '../../components/frame/Page.js';
 import PlaceSnippet from '../../components/map/PlaceSnippet.js';
 import SponsorCard from '../../components/sponsors/SponsorCard.js';
 import Caption from '../../components/ui/Caption.js';
-import { useSponsors } from '../../hooks/useListings.js';
+import { useSponsors } from '../../hooks/data/useListings.js';
 import { itemWithId } from '../../utils/feedItem.js';
 
 export default function SponsorScreen({ route }) {

@@ -1,7 +1,7 @@
 import { ListPage } from '../../components/frame/Page.js';
 import TabFrame from '../../components/frame/TabFrame.js';
 import SponsorCard from '../../components/sponsors/SponsorCard.js';
-import { useSponsors } from '../../hooks/useListings.js';
+import { useSponsors } from '../../hooks/data/useListings.js';
 
 const NONE_YET = {
   drawing: 'shop',

@@ -3,7 +3,8 @@ import { partition } from 'es-toolkit';
 import { MINUTE } from '../../functions/domain/time.js';
 
 // A box is one user's `{ entries, notices }`, and these are the pure changes to it. An entry is
-// `{ id, kind, payload, neighborhoodName, queuedAt, mayHaveArrived }`, of kind report, vote or save.
+// `{ id, kind, payload, neighborhoodName, queuedAt, mayHaveArrived }`, of kind report, vote or
+// save.
 
 const REPORT_LIFETIME = 15 * MINUTE;
 

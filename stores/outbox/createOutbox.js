@@ -87,7 +87,9 @@ export function createOutbox({ uid, storage, send, isOffline, onChange, onLateDe
     return deliverAll().catch(noop);
   }
 
-  /** Saves the entry, then resolves to `{ status }`: sent, queued, or refused with its `refusal`. */
+  /**
+   * Saves the entry, then resolves to `{ status }`: sent, queued, or refused with its `refusal`.
+   */
   async function submit(entry) {
     await edit((box) => withEntry(box, { ...entry, queuedAt: Date.now() }));
     failures = 0;

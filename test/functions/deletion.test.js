@@ -21,7 +21,9 @@ async function wholeDatabase(...except) {
   return JSON.stringify(await Promise.all(names.filter((id) => !except.includes(id)).map(readAll)));
 }
 
-/** Leaves a trace of `leaver` in every place where the product can. They end as the last moderator. */
+/**
+ * Leaves a trace of `leaver` in every place where the product can. They end as the last moderator.
+ */
 beforeEach(async () => {
   const founder = await createUser('moderator');
   [leaver, world] = await Promise.all([createUser('moderator'), createWorld('live')]);

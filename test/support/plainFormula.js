@@ -2,7 +2,9 @@ import { mean, sumBy } from 'es-toolkit';
 
 const toScore = (...ratings) => (mean(ratings) - 1) * 25;
 
-/** The scoring rules read literally, over every vote and report. It shares no code with the product. */
+/**
+ * The scoring rules read literally, over every vote and report. It shares no code with the product.
+ */
 export function plainStanding(votes, everyReport, now, isLive) {
   const reports = everyReport
     .filter(({ hidden }) => !hidden)

@@ -26,7 +26,9 @@ export function spotAt({ lat, lng }, { bounds, width, height }, size, shift = 0)
   };
 }
 
-/** A spot that is clear of the `taken` boxes: on the place, or a step up or down where it `mayGo`. */
+/**
+ * A spot that is clear of the `taken` boxes: on the place, or a step up or down where it `mayGo`.
+ */
 export function findSpot(place, view, size, taken, mayGo = () => true) {
   for (const shift of SHIFTS) {
     const spot = spotAt(place, view, size, shift);

@@ -63,6 +63,8 @@ UIManager.hasViewManagerConfig = () => true;
 
 let consoleError;
 beforeEach(() => {
+  // The whole app runs here, and its own timers update it between a test's steps.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   mockServer.reset();
   consoleError = jest.spyOn(console, 'error');
 });

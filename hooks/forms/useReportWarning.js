@@ -1,11 +1,11 @@
-import { EMPTY_LEDGER, limitRefusal, windowRefusal } from '../functions/domain/reportLimits.js';
-import { useClockStore } from '../stores/clock.js';
-import { myLedgersFeed } from '../stores/feeds/personalFeeds.js';
-import { waitingIn } from '../stores/outbox/box.js';
-import { useOutboxStore } from '../stores/outbox/outbox.js';
-import { usePhaseStore } from '../stores/phase.js';
-import useFeed from './useFeed.js';
-import { useUid } from './useUser.js';
+import { EMPTY_LEDGER, limitRefusal, windowRefusal } from '../../functions/domain/reportLimits.js';
+import { useClockStore } from '../../stores/clock.js';
+import { myLedgersFeed } from '../../stores/feeds/personalFeeds.js';
+import { waitingIn } from '../../stores/outbox/box.js';
+import { useOutboxStore } from '../../stores/outbox/outbox.js';
+import { usePhaseStore } from '../../stores/phase.js';
+import useFeed from '../data/useFeed.js';
+import { useUid } from '../data/useUser.js';
 
 /** What to know before filling in a report here, such as that the server would refuse it. */
 export default function useReportWarning(neighborhoodId) {

@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useForm } from 'react-hook-form';
 
-import { messageOf } from '../utils/text/messageOf.js';
+import { messageOf } from '../../utils/text/messageOf.js';
 
 const buzz = (type) => notificationAsync(type).catch(noop);
 

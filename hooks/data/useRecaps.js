@@ -1,8 +1,8 @@
 import { orderBy } from 'es-toolkit';
 import memoizeOne from 'memoize-one';
 
-import { useCountyStore } from '../stores/county.js';
-import { useFeedStore } from '../stores/feeds/feedStore.js';
+import { useCountyStore } from '../../stores/county.js';
+import { useFeedStore } from '../../stores/feeds/feedStore.js';
 
 const ENOUGH_REPORTS = 3;
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { confirm } from '../stores/feedback.js';
+import { confirm } from '../../stores/feedback.js';
 
 /** Asks before unsaved work is left, by any way back. Returns a function that lifts the guard. */
 export default function useLeaveGuard(hasUnsavedWork) {

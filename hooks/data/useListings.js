@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { useClockStore } from '../stores/clock.js';
-import { listingsFeed } from '../stores/feeds/publicFeeds.js';
+import { useClockStore } from '../../stores/clock.js';
+import { listingsFeed } from '../../stores/feeds/publicFeeds.js';
 import useFeed from './useFeed.js';
 
 /** Verified events that have not ended, by start time. */

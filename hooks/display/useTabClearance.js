@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TAB_BAR } from '../constants/theme.js';
+import { TAB_BAR } from '../../constants/theme.js';
 
 /** How much of the screen's foot the floating tab bar covers. */
 export default function useTabClearance() {

@@ -1,5 +1,5 @@
-import { profileFeed } from '../stores/feeds/personalFeeds.js';
-import { useSessionStore } from '../stores/session.js';
+import { profileFeed } from '../../stores/feeds/personalFeeds.js';
+import { useSessionStore } from '../../stores/session.js';
 import useFeed from './useFeed.js';
 
 const NO_PROFILE = {};

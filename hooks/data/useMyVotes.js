@@ -1,7 +1,7 @@
-import { myVotesFeed } from '../stores/feeds/personalFeeds.js';
-import { waitingIn } from '../stores/outbox/box.js';
-import { useOutboxStore } from '../stores/outbox/outbox.js';
-import { usePhaseStore } from '../stores/phase.js';
+import { myVotesFeed } from '../../stores/feeds/personalFeeds.js';
+import { waitingIn } from '../../stores/outbox/box.js';
+import { useOutboxStore } from '../../stores/outbox/outbox.js';
+import { usePhaseStore } from '../../stores/phase.js';
 import useFeed from './useFeed.js';
 import { useUid } from './useUser.js';
 

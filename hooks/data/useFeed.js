@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { openFeed, useFeedStore } from '../stores/feeds/feedStore.js';
+import { openFeed, useFeedStore } from '../../stores/feeds/feedStore.js';
 import useFeedStatus from './useFeedStatus.js';
 
 /** A feed's `{ data, status }`, kept fresh while the caller is mounted. `feed` may be null. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useSessionStore } from '../stores/session.js';
+import { useSessionStore } from '../../stores/session.js';
 
 /** Like `navigate`, by way of sign-in if need be. */
 export default function useSignedInNavigate() {

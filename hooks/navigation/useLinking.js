@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { LINK_PATHS, LINK_PREFIX } from '../constants/links.js';
+import { LINK_PATHS, LINK_PREFIX } from '../../constants/links.js';
 
 /** The navigator's `linking` options. A link that arrives during onboarding is kept for it. */
 export default function useLinking(isOnboarding) {

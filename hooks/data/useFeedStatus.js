@@ -1,5 +1,5 @@
-import { useConnectionStore } from '../stores/connection.js';
-import { useFeedStore } from '../stores/feeds/feedStore.js';
+import { useConnectionStore } from '../../stores/connection.js';
+import { useFeedStore } from '../../stores/feeds/feedStore.js';
 
 export default function useFeedStatus(feed) {
   const isOffline = useConnectionStore((connection) => connection.isOffline);

@@ -1,6 +1,8 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** False until the screen has been drawn once, so that a tap is answered before the rest is built. */
+/**
+ * False until the screen has been drawn once, so that a tap is answered before the rest is built.
+ */
 export default function useAfterFirstFrame() {
   const [isAfter, setIsAfter] = useState(false);
   useEffect(() => {

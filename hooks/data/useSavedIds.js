@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { mySavesFeed } from '../stores/feeds/personalFeeds.js';
-import { useOutboxStore } from '../stores/outbox/outbox.js';
-import { savedIdsOf, useNightOrderStore } from '../stores/saves.js';
+import { mySavesFeed } from '../../stores/feeds/personalFeeds.js';
+import { useOutboxStore } from '../../stores/outbox/outbox.js';
+import { savedIdsOf, useNightOrderStore } from '../../stores/saves.js';
 import useFeed from './useFeed.js';
 import { useUid } from './useUser.js';
 

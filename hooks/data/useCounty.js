@@ -1,6 +1,6 @@
-import { useCountyStore } from '../stores/county.js';
-import { boardFeed } from '../stores/feeds/publicFeeds.js';
-import { provenAbsent } from '../utils/feedItem.js';
+import { useCountyStore } from '../../stores/county.js';
+import { boardFeed } from '../../stores/feeds/publicFeeds.js';
+import { provenAbsent } from '../../utils/feedItem.js';
 import useFeedStatus from './useFeedStatus.js';
 
 /** The county as a feed, whose data is `select(county)` once it has loaded. */

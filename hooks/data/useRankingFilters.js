@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { TAG_LABELS } from '../constants/questions.js';
-import { bandOf } from '../functions/domain/ranking.js';
-import { VOTE_TAGS } from '../functions/domain/vote.js';
-import { locate, useLocationStore } from '../stores/location.js';
-import { kilometersTo } from '../utils/map/geography.js';
-import useAction from './useAction.js';
+import { TAG_LABELS } from '../../constants/questions.js';
+import { bandOf } from '../../functions/domain/ranking.js';
+import { VOTE_TAGS } from '../../functions/domain/vote.js';
+import { locate, useLocationStore } from '../../stores/location.js';
+import { kilometersTo } from '../../utils/map/geography.js';
+import useAction from '../useAction.js';
 
 const NEAR_KILOMETERS = 5;
 

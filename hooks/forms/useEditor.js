@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { showToast } from '../stores/feedback.js';
+import { showToast } from '../../stores/feedback.js';
 import useLeaveGuard from './useLeaveGuard.js';
 import useSchemaForm from './useSchemaForm.js';
 

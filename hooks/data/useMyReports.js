@@ -1,4 +1,4 @@
-import { myReportsFeed } from '../stores/feeds/personalFeeds.js';
+import { myReportsFeed } from '../../stores/feeds/personalFeeds.js';
 import useFeed from './useFeed.js';
 import { useUid } from './useUser.js';
 

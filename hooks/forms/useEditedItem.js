@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import useFeed from './useFeed.js';
+import useFeed from '../data/useFeed.js';
 
 /**
  * What an editor that was opened from a feed's list is about: the item with the route's id, or

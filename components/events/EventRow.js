@@ -3,7 +3,7 @@ import Section from '../ui/Section.js';
 import EventFacts from './EventFacts.js';
 
 /** With a `heading`, the card opens a group. */
-export default function EventCard({ event, heading, onPress }) {
+export default function EventRow({ event, heading, onPress }) {
   const card = (
     <Card edge={event.sponsored ? 'sponsor' : 'line'} onPress={onPress}>
       <EventFacts event={event} />

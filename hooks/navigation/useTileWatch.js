@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { SECOND } from '../functions/domain/time.js';
-import { useConnectionStore } from '../stores/connection.js';
-import { useMapViewStore } from '../stores/mapView.js';
+import { SECOND } from '../../functions/domain/time.js';
+import { useConnectionStore } from '../../stores/connection.js';
+import { useMapViewStore } from '../../stores/mapView.js';
 
 const PATIENCE = { online: 12 * SECOND, offline: 3 * SECOND };
 
