@@ -18,6 +18,7 @@ async function shoot(landmark, colorScheme = 'dark') {
   shots.push((await phone.page.screenshot()).toString('base64'));
 }
 
+phone.page.setDefaultTimeout(120_000);
 await phone.open();
 await phone.signInAs(LOGINS.reporter);
 await shoot('Best in view');
