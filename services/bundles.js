@@ -18,5 +18,5 @@ export async function fetchBundle(name) {
 
 export function watchBundle(name, shape, observer) {
   const onData = (parts) => observer.onData(shape(joinParts(parts).entries));
-  return watchCollection(name, [], { ...observer, onData });
+  return watchCollection(name, {}, { ...observer, onData });
 }

@@ -8,6 +8,7 @@ import {
   onSnapshot,
   query,
   Timestamp,
+  where,
 } from 'firebase/firestore';
 
 // An observer is `{ onData, onStale, onError }`. Each watcher returns its unsubscribe.
@@ -35,7 +36,9 @@ export function watchDocument(path, shape, observer) {
   return listen(doc(getFirestore(), path), read, observer);
 }
 
-export function watchCollection(name, constraints, observer) {
+/** The documents whose fields have these values. */
+export function watchCollection(name, values, observer) {
+  const constraints = Object.entries(values).map(([field, value]) => where(field, '==', value));
   const target = query(collection(getFirestore(), name), ...constraints);
   return listen(target, (snapshot) => snapshot.docs.map(fieldsOf), observer);
 }

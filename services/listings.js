@@ -1,5 +1,3 @@
-import { where } from 'firebase/firestore';
-
 import { compareNames } from '../functions/domain/ranking.js';
 import { watchBundle } from './bundles.js';
 import { watchCollection } from './listeners.js';
@@ -22,5 +20,5 @@ export function suggestEvent(event) {
 }
 
 export function watchMySuggestions(uid, observer) {
-  return watchCollection('suggestions', [where('userId', '==', uid)], observer);
+  return watchCollection('suggestions', { userId: uid }, observer);
 }

@@ -20,15 +20,15 @@ export const setAuthorSuspended = (id, isOn) => callServer('setAuthorSuspended',
 
 export const saveSeason = (season) => callServer('saveSeason', season);
 
-export const watchEveryEvent = (observer) => watchCollection('events', [], observer);
+export const watchEveryEvent = (observer) => watchCollection('events', {}, observer);
 export const saveEvent = (event) => callServer('saveEvent', event);
 export const removeEvent = (id) => callServer('removeEvent', { id });
 
-export const watchEverySponsor = (observer) => watchCollection('sponsors', [], observer);
+export const watchEverySponsor = (observer) => watchCollection('sponsors', {}, observer);
 export const saveSponsor = (sponsor) => callServer('saveSponsor', sponsor);
 export const deleteSponsor = (id) => callServer('deleteSponsor', { id });
 
-export const watchEveryNeighborhood = (observer) => watchCollection('neighborhoods', [], observer);
+export const watchEveryNeighborhood = (observer) => watchCollection('neighborhoods', {}, observer);
 export const setNeighborhoodActive = (id, isOn) =>
   callServer('setNeighborhoodActive', { id, isOn });
 export const deleteNeighborhood = (id) => callServer('deleteNeighborhood', { id });

@@ -1,5 +1,3 @@
-import { where } from 'firebase/firestore';
-
 import { watchCollection } from './listeners.js';
 import { callServer } from './server.js';
 
@@ -20,10 +18,9 @@ export function flagReport(id, reason) {
 }
 
 export function watchMyReports(uid, observer) {
-  return watchCollection('reports', [where('userId', '==', uid)], observer);
+  return watchCollection('reports', { userId: uid }, observer);
 }
 
 export function watchMyLedgers(uid, season, observer) {
-  const mine = [where('userId', '==', uid), where('season', '==', season)];
-  return watchCollection('ledgers', mine, observer);
+  return watchCollection('ledgers', { userId: uid, season }, observer);
 }

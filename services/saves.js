@@ -1,11 +1,11 @@
-import { deleteDoc, doc, getFirestore, setDoc, where } from 'firebase/firestore';
+import { deleteDoc, doc, getFirestore, setDoc } from 'firebase/firestore';
 
 import { Refusal } from '../functions/domain/Refusal.js';
 import { watchCollection } from './listeners.js';
 import { refreshSession } from './server.js';
 
 export function watchMySaves(uid, observer) {
-  return watchCollection('savedNeighborhoods', [where('userId', '==', uid)], observer);
+  return watchCollection('savedNeighborhoods', { userId: uid }, observer);
 }
 
 export async function sendSave({ userId, neighborhoodId, isSaved }) {

@@ -4,7 +4,6 @@ import {
   getFirestore,
   runTransaction,
   serverTimestamp,
-  where,
 } from 'firebase/firestore';
 
 import { accountRefusal } from '../functions/domain/account.js';
@@ -14,8 +13,7 @@ import { watchCollection } from './listeners.js';
 import { fetchServerTime, refreshSession, REQUEST_TIMEOUT, unreachable } from './server.js';
 
 export function watchMyVotes(uid, season, observer) {
-  const mine = [where('userId', '==', uid), where('season', '==', season)];
-  return watchCollection('votes', mine, observer);
+  return watchCollection('votes', { userId: uid, season }, observer);
 }
 
 /** The rules say only "no". This works out why. */
