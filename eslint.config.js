@@ -43,6 +43,7 @@ export default [
     plugins: { sort: importSort },
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      'import/named': 'error',
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

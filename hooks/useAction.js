@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { openDialog } from '../stores/feedback.js';
-import { messageOf } from '../utils/text/messageOf.js';
+import { showFailure } from '../stores/feedback.js';
 
 /** `[run, isRunning]` for a button that does something slow. A failure opens the dialog. */
 export default function useAction(action) {
@@ -13,7 +12,7 @@ export default function useAction(action) {
     try {
       await action(...args);
     } catch (error) {
-      openDialog({ icon: 'alert-circle', title: "That didn't work", message: messageOf(error) });
+      showFailure(error);
     } finally {
       setIsRunning(false);
     }

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { messageOf } from '../utils/text/messageOf.js';
+
 /** The one toast and the one dialog that can be on screen. */
 export const useFeedbackStore = create(() => ({ toast: null, dialog: null }));
 
@@ -30,4 +32,8 @@ export function openDialog({ icon, title, message, actions = [], dismissLabel = 
 export async function confirm({ action, kind = 'danger', dismissLabel = 'Cancel', ...content }) {
   const actions = [{ label: action, value: true, kind }];
   return Boolean(await openDialog({ ...content, actions, dismissLabel }));
+}
+
+export function showFailure(error) {
+  openDialog({ icon: 'alert-circle', title: "That didn't work", message: messageOf(error) });
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+// eslint-disable-next-line import/named -- only the package's React Native entry exports it
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 

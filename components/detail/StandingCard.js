@@ -21,7 +21,7 @@ export default function StandingCard({ standing }) {
     <MediaCard leading={<ScoreTile score={score} isLarge />}>
       <Type kind="heading">{CONFIDENCE_TEXT[confidence]}</Type>
       <Type kind="meta" tone="muted">
-        {evidence || (isLive ? 'No votes or reports yet' : 'No votes')}
+        {evidence || (isLive && !lastReportAt ? 'No votes or reports yet' : 'No votes')}
         {ago && `\nLast report ${ago}`}
       </Type>
       <StandingPills standing={standing} />
