@@ -4,6 +4,7 @@ import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { detailFeed } from '../../stores/feeds/publicFeeds.js';
 import { usePhaseStore } from '../../stores/phase.js';
 import FeedState from '../feedback/FeedState.js';
+import AfterFirstFrame from '../frame/AfterFirstFrame.js';
 import Alternatives from '../planning/Alternatives.js';
 import RecapCard from '../planning/RecapCard.js';
 import Card from '../ui/Card.js';
@@ -35,7 +36,9 @@ export default function Evidence({ row: { neighborhood, standing } }) {
       {detail && <GoodToKnow votes={detail.summary.votes} ownTags={standing.tags} />}
       {phase === 'live' && recapCard}
       {detail ? (
-        <LatestReports reports={detail.latestReports} />
+        <AfterFirstFrame>
+          <LatestReports reports={detail.latestReports} />
+        </AfterFirstFrame>
       ) : (
         <FeedState status={status} count={2} />
       )}

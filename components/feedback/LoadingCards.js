@@ -2,12 +2,12 @@ import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import Card from '../ui/Card.js';
 import { Column } from '../ui/layout.js';
 
 export default function LoadingCards({ count = 4 }) {
-  const fill = { backgroundColor: usePalette().line };
+  const fill = usePaints().fills.line;
   return (
     <Column accessible role="progressbar" aria-label="Loading" gap="md">
       {range(count).map((index) => (

@@ -4,18 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { QUESTIONS } from '../../constants/questions.js';
 import { RADIUS, SPACE } from '../../constants/theme.js';
 import useHasLargeText from '../../hooks/display/useHasLargeText.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import { spoken } from '../../utils/text/phrases.js';
 import Touchable from '../ui/Touchable.js';
 import Type from '../ui/Type.js';
 import Field from './Field.js';
 
 function Choice({ label, word, isChosen, onPress }) {
-  const palette = usePalette();
-  const colors = {
-    backgroundColor: isChosen ? palette.accent : palette.card,
-    borderColor: isChosen ? palette.link : palette.line,
-  };
+  const { fills, edges } = usePaints();
+  const colors = isChosen ? [fills.accent, edges.link] : [fills.card, edges.line];
   return (
     <Touchable
       role="radio"

@@ -3,9 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, UNDER_HEADER } from '../../constants/theme.js';
 import { FootRoomContext } from '../../contexts/FootRoomContext.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import { Column } from '../ui/layout.js';
 import { PinnedText } from '../ui/Type.js';
+import AfterFirstFrame from './AfterFirstFrame.js';
 import Header from './Header.js';
 import StatusBanners from './StatusBanners.js';
 
@@ -21,11 +22,11 @@ export default function Frame({
   children,
   ...header
 }) {
-  const backgroundColor = usePalette().page;
+  const { fills } = usePaints();
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, fills.page]}>
       <PinnedText>
         <Header exit={exit} {...header} />
         {hasBanners && <StatusBanners style={UNDER_HEADER} />}
@@ -35,7 +36,9 @@ export default function Frame({
       </FootRoomContext>
       {footer && (
         <Column gap="sm" style={[styles.footer, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
-          <PinnedText>{footer}</PinnedText>
+          <AfterFirstFrame>
+            <PinnedText>{footer}</PinnedText>
+          </AfterFirstFrame>
         </Column>
       )}
     </KeyboardAvoidingView>

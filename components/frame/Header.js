@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
+import { PORCH_GLOW, RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
 import useHasLargeText from '../../hooks/display/useHasLargeText.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import useBackButton from '../../hooks/navigation/useBackButton.js';
-import Glow from '../art/Glow.js';
 import Icon from '../ui/Icon.js';
 import { Row } from '../ui/layout.js';
 import RoundButton from '../ui/RoundButton.js';
@@ -26,15 +25,14 @@ const LONG_TITLE = 24;
  */
 export default function Header({ eyebrow, title, titleAction, exit, onExit, actions }) {
   const navigation = useNavigation();
-  const palette = usePalette();
+  const { fills } = usePaints();
   const paddingTop = useSafeAreaInsets().top + SPACE.md;
   useBackButton(onExit);
   const eyebrowLines = useHasLargeText() ? 2 : 1;
   const Titles = titleAction ? Touchable : View;
 
   return (
-    <Row style={[styles.header, { paddingTop, backgroundColor: palette.header }]}>
-      <Glow style={styles.glow} />
+    <Row style={[styles.header, fills.header, { paddingTop }]}>
       {exit && <RoundButton {...EXITS[exit]} onPress={onExit ?? navigation.goBack} />}
       <Titles style={styles.titles} {...titleAction}>
         <Type kind="meta" tone="onHeaderMuted" numberOfLines={eyebrowLines}>
@@ -61,13 +59,12 @@ export default function Header({ eyebrow, title, titleAction, exit, onExit, acti
 const styles = StyleSheet.create({
   header: {
     zIndex: 1,
-    overflow: 'hidden',
+    ...PORCH_GLOW,
     paddingHorizontal: SPACE.gutter,
     paddingBottom: SPACE.lg,
     borderBottomLeftRadius: RADIUS.sheet,
     borderBottomRightRadius: RADIUS.sheet,
   },
-  glow: { position: 'absolute', right: -45, bottom: -50 },
   titles: { flex: 1, minHeight: TOUCH_SIZE },
   title: { flexShrink: 1 },
 });

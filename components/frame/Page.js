@@ -7,6 +7,7 @@ import { RevealContext } from '../../contexts/RevealContext.js';
 import useReveal from '../../hooks/forms/useReveal.js';
 import EmptyState from '../feedback/EmptyState.js';
 import FeedState from '../feedback/FeedState.js';
+import AfterFirstFrame from './AfterFirstFrame.js';
 
 function useScrolling() {
   return {
@@ -15,12 +16,15 @@ function useScrolling() {
   };
 }
 
-/** A frame's scrolling body. */
-export default function Page({ children }) {
+/** A frame's scrolling body. Only its `lead` is built before the screen starts to slide in. */
+export default function Page({ lead, children }) {
   const [scrollRef, reveal] = useReveal();
   return (
     <ScrollView ref={scrollRef} tabIndex={0} {...useScrolling()}>
-      <RevealContext value={reveal}>{children}</RevealContext>
+      {lead}
+      <AfterFirstFrame>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </AfterFirstFrame>
     </ScrollView>
   );
 }
@@ -28,17 +32,19 @@ export default function Page({ children }) {
 /** A body that lists a feed's data, or else says that it is loading, empty, failed or offline. */
 export function ListPage({ feed, empty, header, renderItem, ...props }) {
   return (
-    <FlatList
-      data={feed.data}
-      renderItem={renderItem}
-      initialNumToRender={7}
-      windowSize={5}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={feed.data ? <EmptyState {...empty} /> : <FeedState {...feed} />}
-      {...useScrolling()}
-      {...props}
-    />
+    <AfterFirstFrame>
+      <FlatList
+        data={feed.data}
+        renderItem={renderItem}
+        initialNumToRender={7}
+        windowSize={3}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={feed.data ? <EmptyState {...empty} /> : <FeedState {...feed} />}
+        {...useScrolling()}
+        {...props}
+      />
+    </AfterFirstFrame>
   );
 }
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, translucent } from '../../constants/theme.js';
@@ -15,7 +16,7 @@ const FORMS = {
   live: { title: 'Report', icon: 'add', screen: 'ReportForm' },
 };
 
-export default function RaisedButton() {
+function RaisedButton() {
   const palette = usePalette();
   const navigate = useSignedInNavigate();
   const { phase, text, isKnown } = usePhaseStore();
@@ -51,6 +52,8 @@ export default function RaisedButton() {
     </Touchable>
   );
 }
+
+export default memo(RaisedButton);
 
 const styles = StyleSheet.create({
   button: { position: 'absolute', top: 0, alignSelf: 'center', alignItems: 'center' },

@@ -1,47 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_SHADOW, TAB_BAR } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import useTabClearance from '../../hooks/display/useTabClearance.js';
-import Icon from '../ui/Icon.js';
-import Touchable from '../ui/Touchable.js';
-import Type from '../ui/Type.js';
 import RaisedButton from './RaisedButton.js';
+import Tab from './Tab.js';
 
-const ICONS = { Map: 'map', Rankings: 'podium', Events: 'calendar', Sponsors: 'storefront' };
-
-export default function TabBar({ state, navigation }) {
-  const palette = usePalette();
+export default function TabBar({ state, onChoose }) {
+  const { fills, edges } = usePaints();
   const bottom = useTabClearance() - TAB_BAR.height - TAB_BAR.rise;
 
-  const tabs = state.routes.map(({ name }, index) => {
-    const isCurrent = index === state.index;
-    const tone = isCurrent ? 'link' : 'muted';
-    return (
-      <Touchable
-        key={name}
-        role="tab"
-        label={name}
-        aria-selected={isCurrent}
-        onPress={() => navigation.navigate(name)}
-        style={styles.tab}
-      >
-        <Icon name={isCurrent ? ICONS[name] : `${ICONS[name]}-outline`} size={22} tone={tone} />
-        <Type kind="tiny" tone={tone} numberOfLines={1} allowFontScaling={false}>
-          {name}
-        </Type>
-      </Touchable>
-    );
-  });
+  const tabs = state.routes.map(({ name }, index) => (
+    <Tab key={name} name={name} isCurrent={index === state.index} onChoose={onChoose} />
+  ));
 
   return (
     <View style={[styles.dock, { bottom }]}>
-      <View
-        role="tablist"
-        style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}
-      >
+      <View role="tablist" style={[styles.bar, fills.card, edges.line]}>
         {tabs.slice(0, 2)}
-        <View style={styles.tab} />
+        <View style={styles.notch} />
         {tabs.slice(2)}
       </View>
       <RaisedButton />
@@ -65,5 +42,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  notch: { flex: 1 },
 });

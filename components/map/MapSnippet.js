@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import { widened } from '../../utils/map/geography.js';
 import AreaMap from './AreaMap.js';
 
@@ -12,7 +12,7 @@ export default function MapSnippet({ bounds, children }) {
       key={Object.values(bounds).join()}
       isStill
       initialBounds={widened(bounds)}
-      style={[styles.snippet, { borderColor: usePalette().line }]}
+      style={[styles.snippet, usePaints().edges.line]}
     >
       {children}
     </AreaMap>

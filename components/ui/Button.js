@@ -1,8 +1,9 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import Icon from './Icon.js';
+import Spinner from './Spinner.js';
 import Touchable from './Touchable.js';
 import Type from './Type.js';
 
@@ -24,18 +25,17 @@ export default function Button({
   style,
   onPress,
 }) {
-  const palette = usePalette();
+  const { fills, edges } = usePaints();
   const { fill, edge, tone } = KINDS[kind];
-  const colors = { backgroundColor: palette[fill], borderColor: palette[edge] ?? 'transparent' };
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
       onPress={onPress}
-      style={[styles.button, isSmall && styles.small, colors, style]}
+      style={[styles.button, isSmall && styles.small, fills[fill], edges[edge], style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={palette[tone]} />}
+      {isBusy && <Spinner tone={tone} />}
       {icon && !isBusy && <Icon name={icon} size={18} tone={tone} />}
       <Type kind={isSmall ? 'bodyBold' : 'heading'} tone={tone} isCentered style={styles.title}>
         {title}
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: 16,
     borderWidth: 1,
+    borderColor: 'transparent',
   },
   small: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
   title: { flexShrink: 1 },

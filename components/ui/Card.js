@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import Touchable from './Touchable.js';
 
 /** With `onPress` the whole card is a button. `isRow` lays its children side by side. */
 export default function Card({ edge = 'line', isRow, style, ...props }) {
-  const palette = usePalette();
+  const { fills, edges } = usePaints();
   const Surface = props.onPress ? Touchable : View;
-  const colors = { backgroundColor: palette.card, borderColor: palette[edge] };
-  return <Surface style={[styles.card, isRow && styles.row, colors, style]} {...props} />;
+  return (
+    <Surface
+      style={[styles.card, isRow && styles.row, fills.card, edges[edge], style]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

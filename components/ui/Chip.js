@@ -1,17 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 import Type from './Type.js';
 
 export default function Chip({ label, isOn, role = 'checkbox', onPress }) {
-  const palette = usePalette();
-  const colors = {
-    backgroundColor: isOn ? palette.accent : palette.card,
-    borderColor: isOn ? palette.accent : palette.line,
-  };
+  const { fills, edges } = usePaints();
+  const colors = isOn ? [fills.accent, edges.accent] : [fills.card, edges.line];
   return (
     <Touchable
       role={role}

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 
 /** A bar that is filled to `share`, from 0 to 1. */
 export default function Meter({ share, ...props }) {
-  const palette = usePalette();
+  const { fills } = usePaints();
   return (
-    <View style={[styles.track, { backgroundColor: palette.line }]} {...props}>
-      <View style={[styles.fill, { width: `${share * 100}%`, backgroundColor: palette.accent }]} />
+    <View style={[styles.track, fills.line]} {...props}>
+      <View style={[styles.fill, fills.accent, { width: `${share * 100}%` }]} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import Icon from './Icon.js';
 import Type from './Type.js';
 
@@ -16,10 +16,10 @@ const KINDS = {
 
 /** `isFixed` keeps it to one line at one size, for the map, where its room is measured ahead. */
 export default function Pill({ text, icon, kind = 'plain', isFixed = false }) {
-  const palette = usePalette();
+  const { fills } = usePaints();
   const { fill, tone } = KINDS[kind];
   return (
-    <View style={[styles.pill, { backgroundColor: palette[fill] }]}>
+    <View style={[styles.pill, fills[fill]]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Type
         kind="tiny"

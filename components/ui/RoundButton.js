@@ -1,8 +1,9 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS, TOUCH_SIZE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import Icon from './Icon.js';
+import Spinner from './Spinner.js';
 import Touchable from './Touchable.js';
 
 const KINDS = {
@@ -12,16 +13,11 @@ const KINDS = {
 };
 
 export default function RoundButton({ icon, kind = 'header', isBusy, style, ...props }) {
-  const palette = usePalette();
+  const { fills, edges } = usePaints();
   const { fill, edge, tone } = KINDS[kind];
-  const colors = { backgroundColor: palette[fill], borderColor: palette[edge] ?? 'transparent' };
   return (
-    <Touchable style={[styles.button, colors, style]} {...props}>
-      {isBusy ? (
-        <ActivityIndicator aria-hidden color={palette[tone]} />
-      ) : (
-        <Icon name={icon} size={22} tone={tone} />
-      )}
+    <Touchable style={[styles.button, fills[fill], edges[edge], style]} {...props}>
+      {isBusy ? <Spinner tone={tone} /> : <Icon name={icon} size={22} tone={tone} />}
     </Touchable>
   );
 }
@@ -34,5 +30,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     borderWidth: 1,
+    borderColor: 'transparent',
   },
 });

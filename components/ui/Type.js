@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { TYPE } from '../../constants/theme.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 
 // With large text on, body text doubles, and titles grow only until they are this size.
 const LARGEST_SIZE = 34;
@@ -16,16 +16,17 @@ export function PinnedText({ children }) {
 
 /** Text in one of the theme's sizes (`kind`) and one of the palette's colors (`tone`). */
 export default function Type({ kind = 'body', tone = 'text', color, isCentered, style, ...props }) {
-  const palette = usePalette();
+  const { inks } = usePaints();
   return (
     <Text
       maxFontSizeMultiplier={Math.min(use(GrowthContext), LARGEST_SIZE / TYPE[kind].fontSize)}
-      style={[TYPE[kind], { color: color ?? palette[tone] }, isCentered && styles.centered, style]}
+      style={[styles[kind], color ? { color } : inks[tone], isCentered && styles.centered, style]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  ...TYPE,
   centered: { textAlign: 'center' },
 });

@@ -1,21 +1,21 @@
 import { once } from 'es-toolkit';
 import { browserLocalPersistence } from 'firebase/auth';
-import { enableScreens } from 'react-native-screens';
 
 import { signIn } from '../../services/auth.js';
 import { useMapViewStore } from '../../stores/mapView.js';
 import { connectEmulators } from '../connectEmulators.js';
 import { createMemoryPushGateway } from '../memoryPushGateway.js';
+import { coverScreensAsAPhoneDoes } from './coveredScreens.js';
 import DateTimeInput from './DateTimeInput.js';
 import { hasFault, stack } from './environment.js';
 import * as files from './files.js';
 import * as handoffs from './handoffs.js';
-import * as leafletMap from './leafletMap.js';
+import * as leafletMap from './map/index.js';
+import { shapeEdges } from './map/Shape.js';
 
 export { default as Surround } from './PhoneColumn.js';
 
-// Hides the tabs that are not in front, as a phone does.
-enableScreens();
+coverScreensAsAPhoneDoes();
 
 export const adapters = {
   connect: once(() => connectEmulators(stack, location.hostname, browserLocalPersistence)),
@@ -33,4 +33,9 @@ export const adapters = {
 };
 
 // For browser tests and the console.
-globalThis.porchglow = { adapters, signIn, mapCenter: () => useMapViewStore.getState().center };
+globalThis.porchglow = {
+  adapters,
+  signIn,
+  shapeEdges,
+  mapCenter: () => useMapViewStore.getState().center,
+};

@@ -5,12 +5,6 @@
   min-width: 0;
 }
 
-/* A phone keeps the layout of a screen that is covered. With display: none a browser would not. */
-.phone [style*='display: none'] {
-  display: flex !important;
-  content-visibility: hidden;
-}
-
 /* A phone breaks a long link by itself. */
 [role='dialog'] [dir] {
   overflow-wrap: anywhere;

@@ -12,7 +12,7 @@ test('acceptance check 2: an imported polygon is on the map and in Rankings with
   await expect(phone.button('Ashwood')).toBeVisible();
 
   await phone.tap('Back', 'Back', 'Back');
-  await expect(phone.page.locator('.leaflet-overlay-pane path[stroke-dasharray]')).toHaveCount(1);
+  await expect.poll(phone.shapeEdges).toEqual(['dashed']);
   await phone.tab('Rankings');
   await expect(phone.button(/Ashwood Confidence: none No data/)).toBeVisible();
 });

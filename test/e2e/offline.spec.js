@@ -234,7 +234,7 @@ test.describe('on a bad network', { tag: '@offline' }, () => {
 
     await phone.page.evaluate(() => localStorage.setItem('faults', ''));
     await phone.tap('Retry the map');
-    await expect(phone.page.locator('.leaflet-overlay-pane path')).toHaveCount(3);
+    await expect.poll(phone.shapeEdges).toHaveLength(3);
     await phone.page.clock.fastForward(13_000);
     await expect(failure).toBeHidden();
   });

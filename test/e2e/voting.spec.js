@@ -12,7 +12,7 @@ test('acceptance check 1: a fresh install, location denied, opens on an empty Kn
 
   await expect(phone.text("We're still putting neighborhoods on the map")).toBeVisible();
   await expect(phone.button('Near me')).toBeHidden();
-  await expect(phone.page.locator('.leaflet-overlay-pane path')).toHaveCount(0);
+  expect(await phone.shapeEdges()).toEqual([]);
   await expect
     .poll(() => phone.page.evaluate(() => globalThis.porchglow.mapCenter()))
     .toEqual({ lat: expect.closeTo(35.96), lng: expect.closeTo(-83.92) });

@@ -40,5 +40,5 @@ test("going back from the map returns to the form, by Android's button too", asy
   await startDrawing();
   if (Platform.OS === 'android') await settle(listen.mock.lastCall[1]);
   else await tap('Back');
-  expect(screen.getByDisplayValue('Dogwood')).toBeVisible();
+  expect(await screen.findByDisplayValue('Dogwood')).toBeVisible();
 });

@@ -53,6 +53,8 @@ export default class Phone {
   /** All that the phone holds on disk, as one text. */
   stored = () => this.page.evaluate(() => JSON.stringify(localStorage));
 
+  shapeEdges = () => this.page.evaluate(() => globalThis.porchglow.shapeEdges());
+
   async tap(...names) {
     for (const name of names) await this.#press(this.button(name));
   }

@@ -36,9 +36,14 @@ export const settle = (work) =>
     await new Promise((resolve) => setTimeout(resolve));
   });
 
+/** Lets a screen build what it has put off until after a frame. */
+export const nextFrame = () =>
+  act(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
+
 export async function tap(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await settle(() => fireEvent.press(control));
+  await nextFrame();
 }
 
 /** Renders the app on the phone's own adapters, past onboarding unless `isNew`. */
@@ -77,6 +82,9 @@ export async function renderApp({
   render(<App adapters={adapters} />);
   await screen.findAllByRole('heading');
   await settle();
+  // One frame for the other tabs, and one for their lists.
+  await nextFrame();
+  await nextFrame();
   return adapters;
 }
 

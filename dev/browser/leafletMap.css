@@ -1,5 +1,0 @@
-.pin {
-  position: absolute;
-  width: max-content;
-  transform: translate(-50%, -50%);
-}
