@@ -83,6 +83,7 @@ export const UNDER_HEADER_CORNERS = {
 export const FLOATING_SHADOW = '0 6px 18px rgba(10, 6, 20, 0.22)';
 
 const GLOW_COLORS = [0.42, 0].map((opacity) => translucent(BRAND.accent, opacity)).join(', ');
+// React Native drops the position that follows a single radius.
 const GLOW = `radial-gradient(125px 125px at right 80px bottom 75px, ${GLOW_COLORS})`;
 
 /** The porch light in every header. React Native still knows the property by its prefixed name. */

@@ -109,6 +109,8 @@ export function openFeed(feed) {
   };
 }
 
+export const isFeedOpen = (key) => openFeeds.has(key);
+
 export function retryFeeds() {
   openFeeds.forEach((connection) => connection.retry());
 }

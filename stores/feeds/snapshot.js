@@ -3,7 +3,7 @@ import { noop, throttle } from 'es-toolkit';
 
 import { SECOND } from '../../functions/domain/time.js';
 import { useConnectionStore } from '../connection.js';
-import { forgetFeeds, useFeedStore } from './feedStore.js';
+import { forgetFeeds, isFeedOpen, useFeedStore } from './feedStore.js';
 import { DETAIL_PREFIX } from './publicFeeds.js';
 
 // The saved feeds, on disk under one key each. It can all be fetched again, so a part that cannot
@@ -38,7 +38,7 @@ function forgetOldDetails() {
   const newestFirst = Object.keys(feeds)
     .filter((key) => key.startsWith(DETAIL_PREFIX) && feeds[key].data)
     .sort((a, b) => feeds[b].asOf - feeds[a].asOf);
-  forgetFeeds(newestFirst.slice(MOST_DETAILS));
+  forgetFeeds(newestFirst.slice(MOST_DETAILS).filter((key) => !isFeedOpen(key)));
 }
 
 export function keepSnapshotSaved() {

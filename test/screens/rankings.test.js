@@ -2,7 +2,6 @@ import { screen, within } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 
 import { seasonInPhase } from '../../dev/samples/seasons.js';
-import { summarize, totalVotes } from '../../functions/domain/summary.js';
 import { ballot } from '../support/fixtures.js';
 import { server } from './support/fakeServer.js';
 import { renderApp, ROWS, settle, tap } from './support/renderApp.js';
@@ -48,12 +47,7 @@ test('a board update redraws only the row that changed', async () => {
 test('a lagging board never takes back the score that detail has shown', async () => {
   await renderApp({ map: null });
   const lagging = server.contents['boards/current'];
-  server.set(`scores/${lagging.season.year}_Cedar`, {
-    summary: JSON.stringify(summarize(totalVotes([ballot(5)]), [])),
-    latestReports: '[]',
-    quarters: '[]',
-    updatedAt: lagging.readAt + 1,
-  });
+  server.score('Cedar', { votes: [ballot(5)], updatedAt: lagging.readAt + 1 });
   await tap(/^Cedar/);
   await screen.findByText('Latest reports');
   await tap('Back');

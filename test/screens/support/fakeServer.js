@@ -1,5 +1,6 @@
 import { packAtlasEntry } from '../../../functions/domain/atlasEntry.js';
 import { packRow } from '../../../functions/domain/boardRow.js';
+import { summarize, totalVotes } from '../../../functions/domain/summary.js';
 
 // Stands in for the network under the screens. What crosses the real one is tested in a browser.
 
@@ -9,10 +10,12 @@ export const server = {
   atlas: null,
   user: null,
   call: jest.fn(),
+  fetchBundle: jest.fn(),
 
   reset() {
     Object.assign(server, { contents: {}, atlas: null, user: null });
     server.call.mockReset().mockResolvedValue({});
+    server.fetchBundle.mockReset().mockImplementation(async (name) => server[name]);
   },
 
   /** Sets a document by its path, or a collection by its name. An `Error` fails its listeners. */
@@ -29,6 +32,16 @@ export const server = {
       atlasVersion: server.atlas.version,
       rows: rows.map(({ standing }) => packRow(standing, season)).join(';'),
       readAt: Date.now(),
+    });
+  },
+
+  /** Sets a neighborhood's score document, as of now unless `updatedAt` says otherwise. */
+  score(id, { votes = [], reports = [], latest = [], updatedAt = Date.now() }) {
+    server.set(`scores/${server.contents['boards/current'].season.year}_${id}`, {
+      summary: JSON.stringify(summarize(totalVotes(votes), reports)),
+      latestReports: JSON.stringify(latest),
+      quarters: '[]',
+      updatedAt,
     });
   },
 

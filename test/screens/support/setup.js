@@ -42,7 +42,7 @@ jest.mock('../../../services/listeners.js', () => ({
 }));
 jest.mock('../../../services/bundles.js', () => ({
   ...jest.requireActual('../../../services/bundles.js'),
-  fetchBundle: async (name) => mockServer[name],
+  fetchBundle: mockServer.fetchBundle,
 }));
 jest.mock('../../../services/server.js', () => ({
   ...jest.requireActual('../../../services/server.js'),
