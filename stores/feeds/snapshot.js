@@ -67,5 +67,6 @@ export function keepSnapshotSaved() {
     unsubscribe();
     stopFlushing();
     saveSoon.flush();
+    saveSoon.cancel();
   };
 }
