@@ -5,6 +5,11 @@
   min-width: 0;
 }
 
+/* On a phone a tap on text leaves no caret, which would need a new place once it is covered. */
+.phone {
+  user-select: none;
+}
+
 /* A phone breaks a long link by itself. */
 [role='dialog'] [dir] {
   overflow-wrap: anywhere;

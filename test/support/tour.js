@@ -16,8 +16,13 @@ import { addListings, createUser, createWorld } from './world.js';
 const LONG_NAME = 'Ashwood-Lincoln Park and the Old Whittle Springs Historic District';
 
 /** A county with something to show on every screen, and the moderator who takes the tour. */
-export async function stageTour(phase) {
-  const world = await createWorld(phase, [{ ...ASHWOOD, name: LONG_NAME }, BIRCHWOOD, CEDAR_HILL]);
+export async function stageTour(phase, { neighborhoods = [], events = [], sponsors = [] } = {}) {
+  const world = await createWorld(phase, [
+    { ...ASHWOOD, name: LONG_NAME },
+    BIRCHWOOD,
+    CEDAR_HILL,
+    ...neighborhoods,
+  ]);
   const user = await createUser('moderator');
   const [mine, tags] = [{ userId: user.uid }, ['tealPumpkins', 'wellLit']];
   await world.addVotes(
@@ -37,7 +42,10 @@ export async function stageTour(phase) {
     website: 'https://example.com/',
     location: { lat: 35.99, lng: -83.97 },
   };
-  await addListings({ events: [newEvent({ sponsored: true })], sponsors: [newSponsor(contacts)] });
+  await addListings({
+    events: [newEvent({ sponsored: true }), ...events],
+    sponsors: [newSponsor(contacts), ...sponsors],
+  });
   await call(suggestEvent, user, newEvent({ title: 'Hayride' }));
   return user;
 }
