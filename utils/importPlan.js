@@ -1,4 +1,5 @@
 import { countBy } from 'es-toolkit';
+import memoizeOne from 'memoize-one';
 import * as v from 'valibot';
 
 import { nameKey, nameOf } from '../functions/domain/geojson.js';
@@ -6,14 +7,14 @@ import { isAboutTheSamePlace, neighborhoodNameSchema } from '../functions/domain
 
 const skipped = (reason) => ({ status: 'skipped', reason });
 
-function indexStored(stored) {
+const indexStored = memoizeOne((stored) => {
   const by = (keyOf) => new Map(stored.map((each) => [keyOf(each), each]));
   return {
     byId: by(({ id }) => id),
     byName: by(({ name }) => nameKey(name)),
-    byOutline: by(({ polygon }) => polygon),
+    byOutline: by(({ polygon }) => JSON.stringify(polygon)),
   };
-}
+});
 
 function verdictOn(feature, name, { byId, byName, byOutline }) {
   const check = v.safeParse(neighborhoodNameSchema, name);

@@ -1,4 +1,5 @@
 import { UNDER_HEADER_CORNERS } from '../../constants/theme.js';
+import { widened } from '../../utils/map/geography.js';
 import Frame from '../frame/Frame.js';
 import AreaMap from './AreaMap.js';
 import NeighborhoodNames from './NeighborhoodNames.js';
@@ -11,7 +12,7 @@ export default function MapEditorFrame({ initialBounds, onPress, children, ...fr
       <AreaMap initialBounds={initialBounds} onPress={onPress} style={UNDER_HEADER_CORNERS}>
         {(view) => (
           <>
-            <NeighborhoodShapes isTinted={false} />
+            <NeighborhoodShapes isTinted={false} within={widened(view.bounds)} />
             <NeighborhoodNames view={view} onPress={onPress} />
             {children}
           </>

@@ -5,6 +5,7 @@ import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { bandOf } from '../../functions/domain/ranking.js';
 import usePalette from '../../hooks/display/usePalette.js';
 import { useCountyStore } from '../../stores/county.js';
+import { boundsMeet } from '../../utils/map/geography.js';
 
 const BandShape = memo(function BandShape({ outline, band }) {
   const { map } = useAdapters();
@@ -20,10 +21,11 @@ const BandShape = memo(function BandShape({ outline, band }) {
   );
 });
 
-/** Drawn in name order, so that a new ranking moves no native view. */
-function NeighborhoodShapes({ isTinted = true }) {
+/** All, or those that reach `within` bounds. In name order, so a new ranking moves no native view. */
+function NeighborhoodShapes({ isTinted = true, within }) {
   const { neighborhoods, byId } = useCountyStore();
-  return neighborhoods.map(({ id, polygon }) => (
+  const drawn = neighborhoods.filter(({ bounds }) => !within || boundsMeet(bounds, within));
+  return drawn.map(({ id, polygon }) => (
     <BandShape
       key={id}
       outline={polygon}

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import useLeaveGuard from '../../hooks/forms/useLeaveGuard.js';
 import useAction from '../../hooks/useAction.js';
-import { saveNeighborhoods } from '../../services/moderation.js';
+import { saveNeighborhoods } from '../../services/neighborhoods.js';
 import { showToast } from '../../stores/feedback.js';
 import { neighborhoodToSave, planImport } from '../../utils/importPlan.js';
 import { counted } from '../../utils/text/phrases.js';

@@ -10,6 +10,10 @@ function useCounty(select) {
   return { data, status };
 }
 
+export function useNeighborhoods() {
+  return useCounty((county) => county.neighborhoods);
+}
+
 export function useRanked() {
   return useCounty((county) => county.ranked);
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import SearchBox from '../../components/forms/SearchBox.js';
 import Frame from '../../components/frame/Frame.js';
@@ -9,10 +9,9 @@ import MenuRow from '../../components/ui/MenuRow.js';
 import RoundButton from '../../components/ui/RoundButton.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { writeNeighborhoods } from '../../functions/domain/geojson.js';
-import { compareNames } from '../../functions/domain/ranking.js';
-import useFeed from '../../hooks/data/useFeed.js';
+import useEveryNeighborhood from '../../hooks/data/useEveryNeighborhood.js';
 import useAction from '../../hooks/useAction.js';
-import { everyNeighborhoodFeed } from '../../stores/feeds/moderatorFeeds.js';
+import { fetchEveryNeighborhood } from '../../services/neighborhoods.js';
 import { searchByName } from '../../utils/nameSearch.js';
 
 const NONE_YET = {
@@ -24,13 +23,11 @@ const NONE_YET = {
 export default function NeighborhoodListScreen({ navigation }) {
   const { shareFile } = useAdapters();
   const [query, setQuery] = useState('');
-  const { data, status } = useFeed(everyNeighborhoodFeed);
-  const sorted = useMemo(() => data && [...data].sort(compareNames), [data]);
-  const hasAny = sorted?.length > 0;
+  const { data: all, status } = useEveryNeighborhood();
+  const hasAny = all?.length > 0;
 
-  const [exportAll, isExporting] = useAction(() => {
-    const parsed = sorted.map((each) => ({ ...each, polygon: JSON.parse(each.polygon) }));
-    const text = writeNeighborhoods(parsed);
+  const [exportAll, isExporting] = useAction(async () => {
+    const text = writeNeighborhoods(await fetchEveryNeighborhood());
     return shareFile({ name: 'neighborhoods.geojson', mimeType: 'application/geo+json', text });
   });
 
@@ -62,9 +59,9 @@ export default function NeighborhoodListScreen({ navigation }) {
     >
       {hasAny && <SearchBox value={query} onChangeText={setQuery} />}
       <ListPage
-        feed={{ data: sorted && searchByName(sorted, query), status }}
+        feed={{ data: all && searchByName(all, query), status }}
         empty={hasAny ? NO_MATCH : NONE_YET}
-        renderItem={({ item: { id, name, active } }) => (
+        renderItem={({ item: { id, name, active = true } }) => (
           <MenuRow
             title={name}
             detail={!active && 'Off the map'}

@@ -6,7 +6,6 @@ import { ASHWOOD, BIRCHWOOD, geoJsonOf, square } from '../support/fixtures.js';
 const STORED = [ASHWOOD, BIRCHWOOD].map((each) => ({
   ...each,
   centroid: innerPointOf(each.polygon),
-  polygon: JSON.stringify(each.polygon),
 }));
 
 function plan(text, options) {

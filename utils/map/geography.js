@@ -27,6 +27,10 @@ export function boundsContain({ west, south, east, north }, { lat, lng }) {
   return lng >= west && lng <= east && lat >= south && lat <= north;
 }
 
+export function boundsMeet(a, b) {
+  return a.west <= b.east && b.west <= a.east && a.south <= b.north && b.south <= a.north;
+}
+
 export function joinBounds(boundsList) {
   return boundsList.reduce((all, each) => ({
     west: Math.min(all.west, each.west),
