@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import { FootRoomContext } from '../../contexts/FootRoomContext.js';
@@ -9,10 +9,14 @@ import EmptyState from '../feedback/EmptyState.js';
 import FeedState from '../feedback/FeedState.js';
 import AfterFirstFrame from './AfterFirstFrame.js';
 
-function useScrolling() {
+function useScrolling(contentStyle) {
   return {
     keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: [styles.content, { paddingBottom: use(FootRoomContext) + SPACE.md }],
+    contentContainerStyle: [
+      styles.content,
+      contentStyle,
+      { paddingBottom: use(FootRoomContext) + SPACE.md },
+    ],
   };
 }
 
@@ -20,13 +24,18 @@ function useScrolling() {
 export default function Page({ lead, children }) {
   const [scrollRef, reveal] = useReveal();
   return (
-    <ScrollView ref={scrollRef} tabIndex={0} {...useScrolling()}>
+    <ScrollView ref={scrollRef} tabIndex={0} {...useScrolling(styles.spaced)}>
       {lead}
       <AfterFirstFrame>
         <RevealContext value={reveal}>{children}</RevealContext>
       </AfterFirstFrame>
     </ScrollView>
   );
+}
+
+/** Not a `gap`: a list whose window ends in one finds no row there, and builds them all. */
+function RowSpace() {
+  return <View style={styles.rowSpace} />;
 }
 
 /** A body that lists a feed's data, or else says that it is loading, empty, failed or offline. */
@@ -38,8 +47,9 @@ export function ListPage({ feed, empty, header, renderItem, ...props }) {
         renderItem={renderItem}
         initialNumToRender={7}
         windowSize={3}
+        ItemSeparatorComponent={RowSpace}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={[styles.spaced, styles.rowSpace]}
         ListEmptyComponent={feed.data ? <EmptyState {...empty} /> : <FeedState {...feed} />}
         {...useScrolling()}
         {...props}
@@ -49,6 +59,7 @@ export function ListPage({ feed, empty, header, renderItem, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
-  header: { gap: SPACE.md },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  spaced: { gap: SPACE.md },
+  rowSpace: { paddingBottom: SPACE.md },
 });

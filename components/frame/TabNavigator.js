@@ -1,4 +1,5 @@
 import { TabRouter, useNavigationBuilder } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen, ScreenContainer } from 'react-native-screens';
 
@@ -6,6 +7,18 @@ import useAfterFirstFrame from '../../hooks/display/useAfterFirstFrame.js';
 import TabBar from './TabBar.js';
 
 const ACTIVITY = { detached: 0, inFront: 2 };
+
+const TabScene = memo(function TabScene({ descriptor, isInFront }) {
+  return (
+    <Screen
+      activityState={isInFront ? ACTIVITY.inFront : ACTIVITY.detached}
+      aria-hidden={!isInFront}
+      style={StyleSheet.absoluteFill}
+    >
+      {descriptor.render()}
+    </Screen>
+  );
+});
 
 /** Every tab is built ahead and kept, so that a tap only changes which one is attached. */
 export default function TabNavigator(props) {
@@ -17,14 +30,7 @@ export default function TabNavigator(props) {
     <>
       <ScreenContainer hasTwoStates style={styles.tabs}>
         {builtKeys.map((key) => (
-          <Screen
-            key={key}
-            activityState={key === frontKey ? ACTIVITY.inFront : ACTIVITY.detached}
-            aria-hidden={key !== frontKey}
-            style={StyleSheet.absoluteFill}
-          >
-            {descriptors[key].render()}
-          </Screen>
+          <TabScene key={key} descriptor={descriptors[key]} isInFront={key === frontKey} />
         ))}
       </ScreenContainer>
       <TabBar state={state} onChoose={navigation.navigate} />

@@ -21,7 +21,7 @@ const BandShape = memo(function BandShape({ outline, band }) {
   );
 });
 
-/** All, or those that reach `within` bounds. In name order, so a new ranking moves no native view. */
+/** All, or those `within` bounds. In name order, so that a new ranking moves no native view. */
 function NeighborhoodShapes({ isTinted = true, within }) {
   const { neighborhoods, byId } = useCountyStore();
   const drawn = neighborhoods.filter(({ bounds }) => !within || boundsMeet(bounds, within));

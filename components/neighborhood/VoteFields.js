@@ -7,7 +7,7 @@ import TagsField from '../forms/TagsField.js';
 
 export const BLANK_VOTE = { ...unanswered(VOTE_RATINGS), tags: [] };
 
-/** An `earlierVote` can arrive after the form has opened. It fills only what is not yet answered. */
+/** An `earlierVote` can arrive after the form has opened. It fills only what is unanswered. */
 export default function VoteFields({ form, earlierVote }) {
   const { getFieldState, resetField } = form;
   // Beside the fields, since only a mounted field can be reset.
