@@ -1,6 +1,4 @@
-import { collection, getDocsFromServer, getFirestore } from 'firebase/firestore';
-
-import { watchCollection } from './listeners.js';
+import { fetchCollection, watchCollection } from './listeners.js';
 
 // A bundle is a list that the server has packed into a few documents.
 
@@ -12,8 +10,7 @@ function joinParts(parts) {
 }
 
 export async function fetchBundle(name) {
-  const { docs } = await getDocsFromServer(collection(getFirestore(), name));
-  return joinParts(docs.map((part) => ({ ...part.data(), id: part.id })));
+  return joinParts(await fetchCollection(name));
 }
 
 export function watchBundle(name, shape, observer) {

@@ -4,6 +4,7 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
+  getDocsFromServer,
   getFirestore,
   onSnapshot,
   query,
@@ -41,6 +42,12 @@ export function watchCollection(name, values, observer) {
   const constraints = Object.entries(values).map(([field, value]) => where(field, '==', value));
   const target = query(collection(getFirestore(), name), ...constraints);
   return listen(target, (snapshot) => snapshot.docs.map(fieldsOf), observer);
+}
+
+/** Every document, once, and never from the cache. */
+export async function fetchCollection(name) {
+  const { docs } = await getDocsFromServer(collection(getFirestore(), name));
+  return docs.map(fieldsOf);
 }
 
 export function pauseListeners() {

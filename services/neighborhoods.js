@@ -1,9 +1,8 @@
 import { chunk, clamp } from 'es-toolkit';
-import { collection, getDocsFromServer, getFirestore } from 'firebase/firestore';
 
 import { MOST_PER_SAVE } from '../functions/domain/neighborhood.js';
 import { MINUTE } from '../functions/domain/time.js';
-import { watchCollection, watchDocument } from './listeners.js';
+import { fetchCollection, watchCollection, watchDocument } from './listeners.js';
 import { callServer, unreachable } from './server.js';
 
 const PROGRESS_STEPS = 6;
@@ -21,12 +20,10 @@ export function watchOffTheMap(observer) {
 
 /** Unlike the atlas, this is never a moment behind. It costs a read for each. */
 export async function fetchEveryNeighborhood() {
-  const { docs } = await getDocsFromServer(collection(getFirestore(), 'neighborhoods')).catch(
-    () => {
-      throw unreachable();
-    },
-  );
-  return docs.map((doc) => withOutline({ ...doc.data(), id: doc.id }));
+  const all = await fetchCollection('neighborhoods').catch(() => {
+    throw unreachable();
+  });
+  return all.map(withOutline);
 }
 
 export const setNeighborhoodActive = (id, isOn) =>
