@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, range } from 'es-toolkit';
 
 const SPELLED_OUT = new Map([
   ['&', 'and'],
@@ -25,12 +25,12 @@ function spellingsOf(text) {
 
 const formsByPlace = new WeakMap();
 
-/** A name without its spaces, whole and from each later word on. */
+/** A name without its spaces: each whole spelling after a space, and from each word on. */
 function formsOf(place) {
   if (!formsByPlace.has(place)) {
     const spellings = spellingsOf(place.name);
     formsByPlace.set(place, {
-      wholes: spellings.map((words) => words.join('')),
+      wholes: spellings.map((words) => ` ${words.join('')}`).join(''),
       tails: spellings.flatMap((words) => words.map((_word, i) => words.slice(i).join(''))),
     });
   }
@@ -41,6 +41,11 @@ function formsOf(place) {
 function startsWithTypo(text, typed) {
   let i = 0;
   while (i < typed.length && typed[i] === text[i]) i += 1;
+  // Most names end here: whatever the typo, the letter two past it is within one of its place.
+  const later = typed[i + 2];
+  if (later && later !== text[i + 1] && later !== text[i + 2] && later !== text[i + 3])
+    return false;
+
   const rest = typed.slice(i + 1);
   return (
     text.startsWith(rest, i + 1) ||
@@ -50,13 +55,18 @@ function startsWithTypo(text, typed) {
   );
 }
 
-const MATCHES_BEST_FIRST = [
-  ({ wholes }, typed) => wholes.some((whole) => whole.startsWith(typed)),
-  ({ tails }, typed) => tails.some((tail) => tail.startsWith(typed)),
-  ({ wholes }, typed) => wholes.some((whole) => whole.includes(typed)),
-  ({ tails }, typed) =>
-    typed.length >= LETTERS_FOR_A_TYPO && tails.some((tail) => startsWithTypo(tail, typed)),
-];
+// Best first.
+const TIERS = { start: 0, laterWord: 1, inside: 2, typo: 3, none: 4 };
+
+function tierOf({ wholes, tails }, typed) {
+  if (wholes.includes(typed)) {
+    if (wholes.includes(` ${typed}`)) return TIERS.start;
+    return tails.some((tail) => tail.startsWith(typed)) ? TIERS.laterWord : TIERS.inside;
+  }
+  const isTypo =
+    typed.length >= LETTERS_FOR_A_TYPO && tails.some((tail) => startsWithTypo(tail, typed));
+  return isTypo ? TIERS.typo : TIERS.none;
+}
 
 /** The items whose place, an object with a `name`, matches: closest first, else in their order. */
 export function searchByName(items, query, placeOf = (item) => item) {
@@ -65,12 +75,11 @@ export function searchByName(items, query, placeOf = (item) => item) {
   const forms = items.map((item) => formsOf(placeOf(item)));
   if (spellings[0] === '') return items;
 
-  const tiers = MATCHES_BEST_FIRST.map(() => []);
-  for (const [index, item] of items.entries()) {
-    const tier = MATCHES_BEST_FIRST.findIndex((matches) =>
-      spellings.some((typed) => matches(forms[index], typed)),
-    );
-    if (tier >= 0) tiers[tier].push(item);
-  }
+  const tiers = range(TIERS.none).map(() => []);
+  items.forEach((item, index) => {
+    let best = TIERS.none;
+    for (const typed of spellings) best = Math.min(best, tierOf(forms[index], typed));
+    tiers[best]?.push(item);
+  });
   return tiers.flat();
 }

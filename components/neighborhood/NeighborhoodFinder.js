@@ -1,43 +1,19 @@
-import { sortBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
-import { useRanked } from '../../hooks/data/useCounty.js';
-import { kilometersBetween } from '../../utils/map/geography.js';
-import { searchByName } from '../../utils/nameSearch.js';
 import SearchBox from '../forms/SearchBox.js';
-import { ListPage } from '../frame/Page.js';
-import { NO_COVERAGE, NO_MATCH } from './emptyStates.js';
-import RankedCard from './RankedCard.js';
+import AfterFirstFrame from '../frame/AfterFirstFrame.js';
+import NameMatches from './NameMatches.js';
 
-function nearestFirst(ranked, origin) {
-  const measured = ranked.map((row) => ({
-    row,
-    away: kilometersBetween(origin, row.neighborhood.centroid),
-  }));
-  return sortBy(measured, ['away']).map(({ row }) => row);
-}
-
-/** Lists by rank, or by nearness if there is an `origin`. */
+/** A search box that never waits for its matches. */
 export default function NeighborhoodFinder({ origin, onChoose }) {
   const [query, setQuery] = useState('');
-  const { data: ranked, status } = useRanked();
-  const rows = useMemo(
-    () => (ranked && origin ? nearestFirst(ranked, origin) : ranked),
-    [ranked, origin],
-  );
-  const data = useMemo(
-    () => rows && searchByName(rows, query, (row) => row.neighborhood),
-    [rows, query],
-  );
+  const settledQuery = useDeferredValue(query);
   return (
     <>
       <SearchBox value={query} onChangeText={setQuery} autoFocus />
-      <ListPage
-        feed={{ data, status }}
-        empty={ranked?.length ? NO_MATCH : NO_COVERAGE}
-        keyExtractor={(row) => row.neighborhood.id}
-        renderItem={({ item }) => <RankedCard row={item} onChoose={onChoose} />}
-      />
+      <AfterFirstFrame>
+        <NameMatches query={settledQuery} origin={origin} onChoose={onChoose} />
+      </AfterFirstFrame>
     </>
   );
 }
