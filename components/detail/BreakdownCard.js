@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { CROWD_WORDS, QUESTIONS } from '../../constants/questions.js';
 import { CROWD_LEVELS } from '../../functions/domain/report.js';
 import { breakdownAt } from '../../functions/domain/standing.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import useHasLargeText from '../../hooks/display/useHasLargeText.js';
 import { useClockStore } from '../../stores/clock.js';
 import { useIsLive } from '../../stores/phase.js';
@@ -34,7 +35,7 @@ function Bar({ label, share, text, speech }) {
 
 export default function BreakdownCard({ summary }) {
   const isLive = useIsLive();
-  const { now } = useClockStore();
+  const now = useUnhurried(useClockStore, (clock) => clock.now);
   return (
     <Card>
       {Object.entries(breakdownAt(summary, now, isLive)).map(([name, value]) => (

@@ -1,3 +1,4 @@
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import { useClockStore } from '../../stores/clock.js';
 import { useIsLive } from '../../stores/phase.js';
 import { counted, dotted } from '../../utils/text/phrases.js';
@@ -12,7 +13,10 @@ export default function StandingCard({ standing }) {
   const { score, confidence, voteCount, itemCount, lastReportAt } = standing;
   // Outside the night, the score rests on votes alone.
   const isLive = useIsLive();
-  const ago = useClockStore(({ now }) => isLive && lastReportAt && agoText(lastReportAt, now));
+  const ago = useUnhurried(
+    useClockStore,
+    ({ now }) => isLive && lastReportAt && agoText(lastReportAt, now),
+  );
   const evidence = dotted(
     isLive && itemCount > voteCount && counted(itemCount - voteCount, 'recent report'),
     voteCount && counted(voteCount, 'vote'),

@@ -46,6 +46,8 @@ export function ListPage({ feed, empty, header, renderItem, ...props }) {
         data={feed.data}
         renderItem={renderItem}
         initialNumToRender={7}
+        // A tap cannot interrupt a batch.
+        maxToRenderPerBatch={3}
         windowSize={3}
         ItemSeparatorComponent={RowSpace}
         ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../contexts/AdaptersContext.js';
@@ -27,8 +27,10 @@ export default function AreaMap({ bottomInset = 0, onBoundsChange, style, childr
   }
 
   function handleBoundsChange(next) {
-    setBounds(next);
-    onBoundsChange?.(next);
+    startTransition(() => {
+      setBounds(next);
+      onBoundsChange?.(next);
+    });
   }
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE, UNDER_HEADER_CORNERS } from '../../constants/theme.js';
 import { centerOf } from '../../functions/domain/outline.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import useTabClearance from '../../hooks/display/useTabClearance.js';
 import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import useSignedInNavigate from '../../hooks/navigation/useSignedInNavigate.js';
@@ -36,7 +37,7 @@ export default function HomeMap() {
   const openNeighborhood = useOpenNeighborhood();
   const navigateSignedIn = useSignedInNavigate();
   const handleTilesLoaded = useTileWatch();
-  const neighborhoods = useCountyStore((county) => county.neighborhoods);
+  const neighborhoods = useUnhurried(useCountyStore, (county) => county.neighborhoods);
   const mayLocate = useLocationStore((location) => location.isAllowed);
   const [bounds, setBounds] = useState(KNOXVILLE_BOUNDS);
   const { isInsideBox, isCovered } = useMemo(

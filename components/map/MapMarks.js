@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { useEvents, useSponsors } from '../../hooks/data/useListings.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { useCountyStore } from '../../stores/county.js';
 import { indexPins } from '../../utils/map/pins.js';
@@ -18,7 +19,7 @@ const controlsOver = ({ width, height }) => [
 /** Everything that stands on the home map, in a steady order so that no native view moves. */
 export default function MapMarks({ view, onZoom }) {
   const openNeighborhood = useOpenNeighborhood();
-  const ranked = useCountyStore((county) => county.ranked);
+  const ranked = useUnhurried(useCountyStore, (county) => county.ranked);
   const events = useEvents().data;
   const sponsors = useSponsors().data;
   const pinIndexes = useMemo(

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { BANDS, translucent } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { bandOf } from '../../functions/domain/ranking.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import usePalette from '../../hooks/display/usePalette.js';
 import { useCountyStore } from '../../stores/county.js';
 import { boundsMeet } from '../../utils/map/geography.js';
@@ -23,7 +24,7 @@ const BandShape = memo(function BandShape({ outline, band }) {
 
 /** All, or those `within` bounds. In name order, so that a new ranking moves no native view. */
 function NeighborhoodShapes({ isTinted = true, within }) {
-  const { neighborhoods, byId } = useCountyStore();
+  const { neighborhoods, byId } = useUnhurried(useCountyStore, (county) => county);
   const drawn = neighborhoods.filter(({ bounds }) => !within || boundsMeet(bounds, within));
   return drawn.map(({ id, polygon }) => (
     <BandShape

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { CROWD_WORDS } from '../../constants/questions.js';
 import { SPACE } from '../../constants/theme.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import { useClockStore } from '../../stores/clock.js';
 import { dotted } from '../../utils/text/phrases.js';
 import { agoText } from '../../utils/text/timeText.js';
@@ -18,7 +19,7 @@ const SUPPLY_PILLS = {
 };
 
 export default function ReportCard({ report, title, onMore, children }) {
-  const ago = useClockStore(({ now }) => agoText(report.createdAt, now));
+  const ago = useUnhurried(useClockStore, ({ now }) => agoText(report.createdAt, now));
   return (
     <Card style={styles.card}>
       {title && <Type kind="heading">{title}</Type>}

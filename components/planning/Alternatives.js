@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import useEvidenceText from '../../hooks/data/useEvidenceText.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import { useCountyStore } from '../../stores/county.js';
 import { milesText } from '../../utils/map/geography.js';
 import { betterNearby } from '../../utils/suggestions.js';
@@ -34,7 +35,7 @@ function Alternative({ row: { neighborhood, standing }, kilometers, onChoose }) 
 
 /** Better places close to one that is running low. */
 export default function Alternatives({ neighborhood, onChoose }) {
-  const ranked = useCountyStore((county) => county.ranked);
+  const ranked = useUnhurried(useCountyStore, (county) => county.ranked);
   const options = useMemo(() => betterNearby(ranked, neighborhood), [ranked, neighborhood]);
   return (
     <>

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useIsCutOff } from '../../hooks/data/useCounty.js';
+import useUnhurried from '../../hooks/data/useUnhurried.js';
 import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
 import { useClockStore } from '../../stores/clock.js';
 import { useIsLive } from '../../stores/phase.js';
@@ -24,7 +25,10 @@ export default function BestInView({ ranked, bounds }) {
   const isLive = useIsLive();
   const when = useIsCutOff() ? 'when last seen' : 'right now';
   const best = useMemo(() => bestInView(ranked, bounds), [ranked, bounds]);
-  const reason = useClockStore(({ now }) => best && reasonFor(best.standing, isLive, now));
+  const reason = useUnhurried(
+    useClockStore,
+    ({ now }) => best && reasonFor(best.standing, isLive, now),
+  );
 
   if (!best) {
     const detail = `Move the map, or be the one to ${isLive ? 'report' : 'vote'}.`;

@@ -2,11 +2,14 @@ import { useCountyStore } from '../../stores/county.js';
 import { boardFeed } from '../../stores/feeds/publicFeeds.js';
 import { provenAbsent } from '../../utils/feedItem.js';
 import useFeedStatus from './useFeedStatus.js';
+import useUnhurried from './useUnhurried.js';
 
 /** The county as a feed, whose data is `select(county)` once it has loaded. */
 function useCounty(select) {
   const status = useFeedStatus(boardFeed);
-  const data = useCountyStore((county) => (county.isLoaded ? select(county) : undefined));
+  const data = useUnhurried(useCountyStore, (county) =>
+    county.isLoaded ? select(county) : undefined,
+  );
   return { data, status };
 }
 
