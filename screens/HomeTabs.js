@@ -1,22 +1,26 @@
-import { createNavigatorFactory } from '@react-navigation/native';
-
-import TabNavigator from '../components/frame/TabNavigator.js';
-import { useAdapters } from '../contexts/AdaptersContext.js';
+import TabBar from '../components/frame/TabBar.js';
+import TabScene from '../components/frame/TabScene.js';
 import EventsScreen from './events/EventsScreen.js';
 import MapScreen from './MapScreen.js';
 import RankingsScreen from './RankingsScreen.js';
 import SponsorsScreen from './sponsors/SponsorsScreen.js';
 
-const Tabs = createNavigatorFactory(TabNavigator)();
+const TABS = [
+  { name: 'Map', icon: 'map', Screen: MapScreen },
+  { name: 'Rankings', icon: 'podium', Screen: RankingsScreen },
+  { name: 'Events', icon: 'calendar', Screen: EventsScreen },
+  { name: 'Sponsors', icon: 'storefront', Screen: SponsorsScreen },
+];
 
 export default function HomeTabs() {
-  const { map } = useAdapters();
   return (
-    <Tabs.Navigator initialRouteName={map ? 'Map' : 'Rankings'} backBehavior="initialRoute">
-      <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Rankings" component={RankingsScreen} />
-      <Tabs.Screen name="Events" component={EventsScreen} />
-      <Tabs.Screen name="Sponsors" component={SponsorsScreen} />
-    </Tabs.Navigator>
+    <>
+      {TABS.map(({ name, Screen }) => (
+        <TabScene key={name} name={name}>
+          <Screen />
+        </TabScene>
+      ))}
+      <TabBar tabs={TABS} />
+    </>
   );
 }

@@ -9,9 +9,10 @@ import useFeedStatus from '../hooks/data/useFeedStatus.js';
 import { boardFeed } from '../stores/feeds/publicFeeds.js';
 import { useMapViewStore } from '../stores/mapView.js';
 import { usePhaseStore } from '../stores/phase.js';
+import { showTab } from '../stores/tabs.js';
 import { dotted } from '../utils/text/phrases.js';
 
-export default function MapScreen({ navigation }) {
+export default function MapScreen() {
   const { map } = useAdapters();
   const { phase, text } = usePhaseStore();
   const attempt = useMapViewStore((mapView) => mapView.attempt);
@@ -34,7 +35,7 @@ export default function MapScreen({ navigation }) {
             drawing="map"
             title="The map isn't available"
             message="Every neighborhood and its score is in Rankings."
-            action={{ title: 'See Rankings', onPress: () => navigation.navigate('Rankings') }}
+            action={{ title: 'See Rankings', onPress: () => showTab('Rankings') }}
           />
         </Page>
       )}

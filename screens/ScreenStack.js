@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import ModeratorsOnly from '../components/moderator/ModeratorsOnly.js';
 import usePalette from '../hooks/display/usePalette.js';
@@ -54,6 +55,8 @@ const SCREENS = {
 export default function ScreenStack() {
   const screenOptions = {
     headerShown: false,
+    // Under any other kind, Android detaches the map, which then has to be created again.
+    presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
     // From iOS 26 a swipe anywhere goes back, which would take over panning a map.
     fullScreenGestureEnabled: false,
     animation: useReducedMotion() ? 'none' : 'default',

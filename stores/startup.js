@@ -14,6 +14,7 @@ import { startOutbox } from './outbox/outbox.js';
 import { startPhase } from './phase.js';
 import { useNightOrderStore } from './saves.js';
 import { startSession, useSessionStore, whileSignedIn } from './session.js';
+import { startOnTab } from './tabs.js';
 
 const PERSISTED_STORES = [useClockOffsetStore, useSessionStore, useNightOrderStore, useBlockStore];
 
@@ -40,7 +41,8 @@ export function retryNow() {
 }
 
 /** Starts all that runs for as long as the app does, and returns the way to stop it. */
-export function startStores({ pushGateway }) {
+export function startStores({ map, pushGateway }) {
+  startOnTab(map ? 'Map' : 'Rankings');
   const stops = [
     startClock(),
     startConnection(),

@@ -96,8 +96,8 @@ export function Canvas({
 /** Not tappable, so a tap reaches the map and the app decides which outline it means. */
 export function Shape({ outline, fill, stroke, isDashed }) {
   // A changed shape gets new native views. On iOS a polygon keeps its corners unless their number
-  // changes, and loses them when it is moved in the list. On Android its colors revert once another
-  // screen has covered the map.
+  // changes, and loses them when it is moved in the list. On Android its colors revert if the map
+  // is attached again.
   const version = useMemo(
     () => ({ id: randomUUID(), parts: partsOf(outline).map((rings) => rings.map(toPath)) }),
     [outline],

@@ -17,6 +17,7 @@ import StatusBanners from './StatusBanners.js';
 export default function Frame({
   exit = 'back',
   hasBanners = true,
+  avoidsKeyboard = true,
   footer,
   footRoom,
   children,
@@ -26,7 +27,11 @@ export default function Frame({
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, fills.page]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      style={[styles.frame, fills.page]}
+    >
       <PinnedText>
         <Header exit={exit} {...header} />
         {hasBanners && <StatusBanners style={UNDER_HEADER} />}

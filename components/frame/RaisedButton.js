@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, translucent } from '../../constants/theme.js';
@@ -16,7 +15,7 @@ const FORMS = {
   live: { title: 'Report', icon: 'add', screen: 'ReportForm' },
 };
 
-function RaisedButton() {
+export default function RaisedButton() {
   const palette = usePalette();
   const navigate = useSignedInNavigate();
   const { phase, text, isKnown } = usePhaseStore();
@@ -52,8 +51,6 @@ function RaisedButton() {
     </Touchable>
   );
 }
-
-export default memo(RaisedButton);
 
 const styles = StyleSheet.create({
   button: { position: 'absolute', top: 0, alignSelf: 'center', alignItems: 'center' },

@@ -6,20 +6,18 @@ import useTabClearance from '../../hooks/display/useTabClearance.js';
 import RaisedButton from './RaisedButton.js';
 import Tab from './Tab.js';
 
-export default function TabBar({ state, onChoose }) {
+export default function TabBar({ tabs }) {
   const { fills, edges } = usePaints();
   const bottom = useTabClearance() - TAB_BAR.height - TAB_BAR.rise;
 
-  const tabs = state.routes.map(({ name }, index) => (
-    <Tab key={name} name={name} isCurrent={index === state.index} onChoose={onChoose} />
-  ));
+  const buttons = tabs.map(({ name, icon }) => <Tab key={name} name={name} icon={icon} />);
 
   return (
     <View style={[styles.dock, { bottom }]}>
       <View role="tablist" style={[styles.bar, fills.card, edges.line]}>
-        {tabs.slice(0, 2)}
+        {buttons.slice(0, 2)}
         <View style={styles.notch} />
-        {tabs.slice(2)}
+        {buttons.slice(2)}
       </View>
       <RaisedButton />
     </View>

@@ -11,6 +11,8 @@ export default function TabFrame({ actions, ...props }) {
   return (
     <Frame
       exit={null}
+      // The keyboard of a screen in front must not resize the map.
+      avoidsKeyboard={false}
       footRoom={useTabClearance()}
       actions={
         <>

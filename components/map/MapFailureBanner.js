@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { retryMap, useMapViewStore } from '../../stores/mapView.js';
+import { showTab } from '../../stores/tabs.js';
 import Banner from '../feedback/Banner.js';
 
 export default function MapFailureBanner({ style }) {
-  const navigation = useNavigation();
   const hasFailed = useMapViewStore((mapView) => mapView.hasFailed);
   if (!hasFailed) return null;
 
   function retry() {
     retryMap();
-    navigation.navigate('Map');
+    showTab('Map');
   }
 
   return (

@@ -1,6 +1,10 @@
+import { use } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { OutOfSightContext } from '../../contexts/OutOfSightContext.js';
+
 const DOUBLE_TAP = { millis: 300, points: 24 };
+const UNFOCUSABLE = { accessible: false, tabIndex: -1 };
 let lastTap = {};
 
 /** The second half of a double tap must not press whatever has just appeared under the finger. */
@@ -26,6 +30,7 @@ export default function Touchable({ label, isDisabled = false, onPress, style, .
       disabled={isDisabled}
       onPress={(event) => isStrayTap(label, event?.nativeEvent) || onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...(use(OutOfSightContext) && UNFOCUSABLE)}
       {...props}
     />
   );

@@ -1,7 +1,6 @@
 import './coveredScreens.css';
 
 import { debounce } from 'es-toolkit';
-import { enableScreens } from 'react-native-screens';
 
 const QUIET_MS = 200;
 
@@ -16,7 +15,6 @@ function layOutScreens() {
 
 /** A phone hides a screen that is not in front, but has it laid out and ready. */
 export function coverScreensAsAPhoneDoes() {
-  enableScreens();
   new MutationObserver(debounce(layOutScreens, QUIET_MS)).observe(document.body, {
     childList: true,
     subtree: true,

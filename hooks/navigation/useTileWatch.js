@@ -1,9 +1,10 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { SECOND } from '../../functions/domain/time.js';
 import { useConnectionStore } from '../../stores/connection.js';
 import { useMapViewStore } from '../../stores/mapView.js';
+import { showTab, useTabStore } from '../../stores/tabs.js';
 
 const PATIENCE = { online: 12 * SECOND, offline: 3 * SECOND };
 
@@ -12,11 +13,9 @@ const PATIENCE = { online: 12 * SECOND, offline: 3 * SECOND };
  * failure leads to Rankings. Returns the function to call when they load.
  */
 export default function useTileWatch() {
-  const navigation = useNavigation();
-
   const { isOffline, isInBackground } = useConnectionStore();
   const [hasLoaded, setHasLoaded] = useState(false);
-  const isWaiting = !isInBackground && !hasLoaded;
+  const isWaiting = useTabStore(({ front }) => front === 'Map' && !isInBackground && !hasLoaded);
 
   useFocusEffect(
     useCallback(() => {
@@ -24,11 +23,11 @@ export default function useTileWatch() {
       function giveUp() {
         const { hasFailed, attempt } = useMapViewStore.getState();
         useMapViewStore.setState({ hasFailed: true });
-        if (!hasFailed && attempt === 0) navigation.navigate('Rankings');
+        if (!hasFailed && attempt === 0) showTab('Rankings');
       }
       const timer = setTimeout(giveUp, isOffline ? PATIENCE.offline : PATIENCE.online);
       return () => clearTimeout(timer);
-    }, [isWaiting, isOffline, navigation]),
+    }, [isWaiting, isOffline]),
   );
 
   return () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import EventList from '../../components/events/EventList.js';
@@ -15,7 +16,8 @@ const FILTERS = [
   { key: 'family', label: 'Family-friendly', keeps: (event) => event.familyFriendly },
 ];
 
-export default function EventsScreen({ navigation }) {
+export default function EventsScreen() {
+  const navigation = useNavigation();
   const navigateSignedIn = useSignedInNavigate();
   const endOfToday = useClockStore(({ now }) => inKnoxville(now).endOf('day').toMillis());
   const [chosen, setChosen] = useState([]);

@@ -45,3 +45,19 @@ for (const phase of ['live', 'voting', 'before']) {
     })[phase]();
   });
 }
+
+test('a keyboard skips the controls of tabs that are not in front', async ({ openPhone }) => {
+  await stageTour('voting');
+  const phone = await openPhone();
+  await phone.tab('Sponsors');
+  await phone.text('Hot cider').waitFor();
+  await phone.tab('Map');
+
+  async function controlAfterTheMap() {
+    await phone.button(/Best in view/).press('Tab');
+    const focused = phone.page.locator(':focus');
+    while (!(await focused.getAttribute('role'))) await phone.page.keyboard.press('Tab');
+    return focused.getAttribute('role');
+  }
+  await expect.poll(controlAfterTheMap).toBe('tab');
+});

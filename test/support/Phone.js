@@ -46,9 +46,15 @@ export default class Phone {
   role = (role, name) => this.page.getByRole(role, named(name));
   button = (name) => this.role('button', name);
   heading = (name) => this.role('heading', name);
-  field = (label) => this.page.getByLabel(label, { exact: true }).filter({ visible: true });
-  text = (words) => this.page.getByText(words).filter({ visible: true });
+  field = (label) => this.#inSight(this.page.getByLabel(label, { exact: true }));
+  text = (words) => this.#inSight(this.page.getByText(words));
   tab = (name) => this.role('tab', name).click();
+
+  /** Playwright takes a transparent tab for a visible one. */
+  #inSight(locator) {
+    const hiddenTab = this.page.locator('xpath=ancestor::*[@role="tabpanel"][@aria-hidden]');
+    return locator.filter({ visible: true, hasNot: hiddenTab });
+  }
 
   /** All that the phone holds on disk, as one text. */
   stored = () => this.page.evaluate(() => JSON.stringify(localStorage));

@@ -42,10 +42,11 @@ export default function Canvas({
   );
   const handleClick = useEffectEvent(({ latlng: { lat, lng } }) => onPress?.({ lat, lng }));
   const create = useEffectEvent(() => {
-    const gestures = ['dragging', 'scrollWheelZoom', 'touchZoom', 'keyboard'];
+    const gestures = ['dragging', 'scrollWheelZoom', 'touchZoom'];
     const created = L.map(element.current, {
       ...Object.fromEntries(gestures.map((name) => [name, !isStill])),
       preferCanvas: true,
+      keyboard: false,
       doubleClickZoom: false,
       zoomControl: false,
       attributionControl: false,
