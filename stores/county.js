@@ -3,9 +3,9 @@ import memoizeOne from 'memoize-one';
 import { create } from 'zustand';
 
 import { unpackAtlasEntry } from '../functions/domain/atlasEntry.js';
-import { ROW_SEPARATOR, unpackRow } from '../functions/domain/boardRow.js';
-import { rounded, standingAt, SUPPLY_SPAN } from '../functions/domain/standing.js';
+import { NO_STANDING, rounded, standingAt, SUPPLY_SPAN } from '../functions/domain/standing.js';
 import { MINUTE } from '../functions/domain/time.js';
+import { createBoardReader } from '../utils/boardReader.js';
 import { rankRows } from '../utils/rankRows.js';
 import { useClockStore } from './clock.js';
 import { useFeedStore } from './feeds/feedStore.js';
@@ -22,9 +22,11 @@ export const useCountyStore = create(() => ({
 
 const unpackAtlas = memoizeOne((atlas) => atlas?.entries.map(unpackAtlasEntry) ?? []);
 
+const readBoard = createBoardReader();
+
 const unpackBoard = memoizeOne((board, neighborhoods, year) => {
-  const rows = board.season?.year === year ? board.rows.split(ROW_SEPARATOR) : [];
-  return neighborhoods.map((_neighborhood, index) => unpackRow(rows[index], board.season));
+  const standings = board.season?.year === year ? readBoard(board) : [];
+  return neighborhoods.map((_neighborhood, index) => standings[index] ?? NO_STANDING);
 });
 
 /** A saved board can be hours old. Its times are whole minutes, hence the margin. */

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { memo, use } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
@@ -34,15 +34,17 @@ export default function Page({ lead, children }) {
 }
 
 /** Not a `gap`: a list whose window ends in one finds no row there, and builds them all. */
-function RowSpace() {
+const RowSpace = memo(function RowSpace() {
   return <View style={styles.rowSpace} />;
-}
+});
 
 /** A body that lists a feed's data, or else says that it is loading, empty, failed or offline. */
 export function ListPage({ feed, empty, header, renderItem, ...props }) {
   return (
     <AfterFirstFrame>
       <FlatList
+        // With a steady `renderItem`, this spares the cells that have not changed.
+        strictMode
         data={feed.data}
         renderItem={renderItem}
         initialNumToRender={7}

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useRanked } from '../../hooks/data/useCounty.js';
 import useRankingFilters from '../../hooks/data/useRankingFilters.js';
 import useOpenNeighborhood from '../../hooks/navigation/useOpenNeighborhood.js';
@@ -15,6 +17,16 @@ export default function RankedList() {
   const isOffSeason = useIsOffSeason();
   const { data: ranked, status } = useRanked();
   const { chips, rows, origin } = useRankingFilters(ranked);
+  const renderRow = useCallback(
+    ({ item }) => (
+      <RankedCard
+        row={item}
+        distance={origin && milesText(kilometersTo(item.neighborhood, origin))}
+        onChoose={openNeighborhood}
+      />
+    ),
+    [origin, openNeighborhood],
+  );
 
   return (
     <>
@@ -24,13 +36,7 @@ export default function RankedList() {
         empty={ranked?.length ? filteredOut(chips.onChange) : NO_COVERAGE}
         header={isOffSeason && ranked ? <OffSeasonCard /> : null}
         keyExtractor={(row) => row.neighborhood.id}
-        renderItem={({ item }) => (
-          <RankedCard
-            row={item}
-            distance={origin && milesText(kilometersTo(item.neighborhood, origin))}
-            onChoose={openNeighborhood}
-          />
-        )}
+        renderItem={renderRow}
       />
     </>
   );
