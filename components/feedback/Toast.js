@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { FLOATING_SHADOW, RADIUS, SPACE } from '../../constants/theme.js';
 import useAnnouncement from '../../hooks/display/useAnnouncement.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import useTabClearance from '../../hooks/display/useTabClearance.js';
 import { useFeedbackStore } from '../../stores/feedback.js';
 import Icon from '../ui/Icon.js';
@@ -14,7 +14,8 @@ const SHOWN_MS = 4000;
 
 export default function Toast() {
   const toast = useFeedbackStore((feedback) => feedback.toast);
-  const place = { bottom: useTabClearance() + SPACE.sm, backgroundColor: usePalette().text };
+  const { fills } = usePaints();
+  const bottom = useTabClearance() + SPACE.sm;
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
@@ -24,7 +25,7 @@ export default function Toast() {
 
   if (!toast) return null;
   return (
-    <Row role="status" style={[styles.toast, place]}>
+    <Row role="status" style={[styles.toast, fills.text, { bottom }]}>
       <Icon name={toast.icon} tone="page" />
       <Type kind="bodyBold" tone="page" style={styles.message}>
         {toast.message}

@@ -5,7 +5,7 @@ import { RADIUS, TOUCH_SIZE } from '../../constants/theme.js';
 import { useAdapters } from '../../contexts/AdaptersContext.js';
 import { cleanOutline } from '../../functions/domain/geojson.js';
 import { outlineOf } from '../../functions/domain/outline.js';
-import usePalette from '../../hooks/display/usePalette.js';
+import usePaints from '../../hooks/display/usePaints.js';
 import useAction from '../../hooks/useAction.js';
 import HighlightShape from '../map/HighlightShape.js';
 import MapEditorFrame from '../map/MapEditorFrame.js';
@@ -20,7 +20,7 @@ function outlineThrough(corners) {
 /** `history` holds the corners after each step so far, so that undo takes back a move too. */
 export default function OutlineDrawer({ history, onChange, initialBounds, onDone, onExit }) {
   const { map } = useAdapters();
-  const palette = usePalette();
+  const { fills, edges } = usePaints();
   const corners = useMemo(() => history.at(-1) ?? [], [history]);
   const outline = useMemo(() => outlineThrough(corners), [corners]);
   const [finish] = useAction(() => onDone(cleanOutline(outline)));
@@ -35,7 +35,6 @@ export default function OutlineDrawer({ history, onChange, initialBounds, onDone
     },
     { title: 'Use this outline', kind: 'primary', isDisabled: !outline, onPress: finish },
   ];
-  const paint = { backgroundColor: palette.accent, borderColor: palette.text };
 
   return (
     <MapEditorFrame
@@ -61,7 +60,7 @@ export default function OutlineDrawer({ history, onChange, initialBounds, onDone
           onMove={(moved) => step(corners.map((each) => (each === corner ? moved : each)))}
         >
           <View collapsable={false} style={styles.handle}>
-            <View style={[styles.corner, paint]} />
+            <View style={[styles.corner, fills.accent, edges.text]} />
           </View>
         </map.Pin>
       ))}

@@ -33,7 +33,7 @@ for (const phase of ['live', 'voting', 'before']) {
     await page.evaluate(axe.source);
 
     const themes = ['dark', 'light'];
-    await tourGuide(phone, user, async (name) => {
+    async function visit(name) {
       for (const colorScheme of themes) {
         await page.emulateMedia({ colorScheme });
         await page.evaluate(
@@ -42,7 +42,8 @@ for (const phase of ['live', 'voting', 'before']) {
         expect.soft(await page.evaluate(findFaults), `${name}, ${colorScheme}`).toEqual([]);
       }
       themes.reverse();
-    })[phase]();
+    }
+    await tourGuide(phone, user, { visit })[phase]();
   });
 }
 

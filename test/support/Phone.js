@@ -62,11 +62,11 @@ export default class Phone {
   shapeEdges = () => this.page.evaluate(() => globalThis.porchglow.shapeEdges());
 
   async tap(...names) {
-    for (const name of names) await this.#press(this.button(name));
+    for (const name of names) await this.press(this.button(name));
   }
 
   /** The app takes two quick taps on one spot for a double tap, which is not what a test means. */
-  async #press(control) {
+  async press(control) {
     await control.scrollIntoViewIfNeeded();
     const { x, y, width, height } = await control.boundingBox();
     const spot = [x + width / 2, y + height / 2];
@@ -77,7 +77,7 @@ export default class Phone {
   }
 
   tapInDialog(name) {
-    return this.#press(this.page.getByRole('dialog').getByRole('button', named(name)));
+    return this.press(this.page.getByRole('dialog').getByRole('button', named(name)));
   }
 
   async fill(values) {

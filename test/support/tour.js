@@ -50,13 +50,23 @@ export async function stageTour(phase, { neighborhoods = [], events = [], sponso
   return user;
 }
 
-/** Goes through every screen. At each it waits for a landmark text, then awaits `visit(name)`. */
-export function tourGuide(phone, user, visit) {
-  async function stop(name, taps, landmark) {
-    await phone.tap(...taps);
+/**
+ * Goes through every screen. `enter(control, name)` makes the tap that leads to one. Once its
+ * landmark text is there, the tour awaits `visit(name)`.
+ */
+export function tourGuide(phone, user, { enter = (control) => phone.press(control), visit }) {
+  async function arrive(name, control, landmark) {
+    if (control) await enter(control, name);
     await phone.text(landmark).first().waitFor();
-    await visit(name);
+    await visit?.(name);
   }
+
+  async function stop(name, taps, landmark) {
+    await phone.tap(...taps.slice(0, -1));
+    await arrive(name, taps.length > 0 && phone.button(taps.at(-1)), landmark);
+  }
+
+  const stopAtTab = (name, landmark) => arrive(`${name} tab`, phone.role('tab', name), landmark);
 
   async function asParent() {
     await stop('welcome', [], 'Welcome');
@@ -69,7 +79,7 @@ export function tourGuide(phone, user, visit) {
     await stop('policy', ['Read the terms'], 'Moderation');
     await phone.tap('Back', 'I already have an account');
     await phone.signInByForm(user);
-    await stop('report form', ['Send report'], 'Please rate the candy');
+    await stop('report form with errors', ['Send report'], 'Please rate the candy');
     await stop(
       'dialog',
       ['Close', 'Save to Our night', /^Flag or block.*5\d min/],
@@ -77,12 +87,9 @@ export function tourGuide(phone, user, visit) {
     );
     await stop('our night', ['Cancel', 'Back', 'Back', 'Our night'], 'Share the plan');
     await phone.tap('Back');
-    await phone.tab('Rankings');
-    await stop('rankings', [], 'Cedar Hill');
-    await phone.tab('Sponsors');
-    await stop('sponsors', [], 'Hot cider');
-    await phone.tab('Events');
-    await stop('events', [], 'Featured');
+    await stopAtTab('Rankings', 'Cedar Hill');
+    await stopAtTab('Sponsors', 'Hot cider');
+    await stopAtTab('Events', 'Featured');
     await stop('event', [/^Pumpkin/], 'Bring a wagon');
     await stop('suggest', ['Back', 'Suggest an event'], 'public venue');
     await stop('place', ['Set the pin'], 'Where is it');
