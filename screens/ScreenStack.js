@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import ModeratorsOnly from '../components/moderator/ModeratorsOnly.js';
 import usePalette from '../hooks/display/usePalette.js';
@@ -25,6 +25,13 @@ import SponsorScreen from './sponsors/SponsorScreen.js';
 import VoteFormScreen from './VoteFormScreen.js';
 
 const Stack = createNativeStackNavigator();
+
+const COVERING = Platform.select({
+  // Under any other kind the map is detached, and has to be created again. Under this one, a
+  // covered field would keep the keyboard.
+  android: { presentation: 'transparentModal', listeners: { blur: () => Keyboard.dismiss() } },
+  default: { presentation: 'card' },
+});
 
 const routesOf = (screens) =>
   Object.entries(screens).map(([name, component]) => (
@@ -55,15 +62,14 @@ const SCREENS = {
 export default function ScreenStack() {
   const screenOptions = {
     headerShown: false,
-    // Under any other kind, Android detaches the map, which then has to be created again.
-    presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
+    presentation: COVERING.presentation,
     // From iOS 26 a swipe anywhere goes back, which would take over panning a map.
     fullScreenGestureEnabled: false,
     animation: useReducedMotion() ? 'none' : 'default',
     contentStyle: { backgroundColor: usePalette().page },
   };
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator screenOptions={screenOptions} screenListeners={COVERING.listeners}>
       {routesOf(SCREENS)}
       <Stack.Group screenLayout={({ children }) => <ModeratorsOnly>{children}</ModeratorsOnly>}>
         {routesOf(MODERATOR_SCREENS)}

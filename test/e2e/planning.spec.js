@@ -20,9 +20,11 @@ test.describe('a parent who is planning', { tag: '@planning' }, () => {
     const phone = await openPhone({ user: await createUser() });
     await expect(phone.button(/Best in view by votes Birchwood.*2 votes/)).toBeVisible();
     await phone.tap('Search');
-    for (const typed of ['ASH', 'brichwood', 'ceder h']) {
+    const searches = { ASH: /Ashwood/, brichwood: /Birchwood/, 'ceder h': /Cedar Hill/ };
+    for (const [typed, match] of Object.entries(searches)) {
       await phone.fill({ 'Neighborhood name': typed });
-      await phone.tap(/confidence/i, 'Save to Our night', 'Back');
+      await expect(phone.button(/confidence/i)).toHaveText([match]);
+      await phone.tap(match, 'Save to Our night', 'Back');
     }
     await expect.poll(() => readAll('savedNeighborhoods')).toHaveLength(3);
 

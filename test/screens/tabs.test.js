@@ -1,5 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, KeyboardAvoidingView, Platform } from 'react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+} from 'react-native';
 
 import * as googleMap from '../../api/phone/googleMap.js';
 import { seasonInPhase } from '../../dev/samples/seasons.js';
@@ -78,5 +84,13 @@ if (Platform.OS === 'android') {
     expect(cover.props.contentStyle).toContainEqual({
       backgroundColor: expect.stringMatching(/^#.{6}$/),
     });
+  });
+
+  test('the keyboard goes when a match covers the search box', async () => {
+    await renderApp();
+    await tap('Search');
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await tap(/^Birchwood/);
+    expect(dismiss).toHaveBeenCalled();
   });
 }
